@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id, instant, personName } from './fields';
+
+export const user = z.object({
+  id,
+  phone: z.string(),
+  name: z.string(),
+  role: z.enum(['shopper', 'staff', 'manager']),
+  storeId: id.nullable(),
+  /** A fact of the calling device, not of the person. */
+  biometricEnabled: z.boolean(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof user>;
+export type Role = User['role'];
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  access: 'signedIn',
+  summary: 'Read your profile',
+  output: user,
+});
+
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  access: 'signedIn',
+  summary: 'Change your name, or record that this device uses biometrics',
+  body: z.object({ name: personName.optional(), biometricEnabled: z.boolean().optional() }),
+  output: user,
+});

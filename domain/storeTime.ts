@@ -1,0 +1,59 @@
+import { after, DAY, type Moment } from './durations';
+
+/** A calendar day on the store's wall, as `2027-01-08`. */
+export type Day = string;
+
+export interface WallClock {
+  day: Day;
+  /** 24-hour `hh:mm`. */
+  time: string;
+}
+
+// Building a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  formatters.set(timeZone, formatter);
+  return formatter;
+}
+
+/** Reads only the digits, because Hermes gets zone names, offsets and hour styles wrong. */
+export function wallClock(moment: Moment, timeZone: string): WallClock {
+  const digits = formatterFor(timeZone).format(new Date(moment)).split(/\D+/);
+  const [month, day, year, hour, minute] = digits.map((part) => part.padStart(2, '0'));
+  return { day: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
+}
+
+export function dayOf(moment: Moment, timeZone: string): Day {
+  return wallClock(moment, timeZone).day;
+}
+
+export function addDays(day: Day, count: number): Day {
+  return after(day, count * DAY)
+    .toISOString()
+    .slice(0, 10);
+}
+
+export function mondayOf(day: Day): Day {
+  return addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
