@@ -1,0 +1,57 @@
+import type { User } from '@heartnote/domain/contracts/account';
+import type { NotNull } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../db/connect';
+import type { Tx } from '../../db/transact';
+import { signedOut } from '../../http/refusal';
+
+/** A signed-in person on one device. */
+export interface Caller extends User {
+  sessionId: string;
+}
+
+/** A caller on a store's team. */
+export interface Member extends Caller {
+  role: 'staff' | 'manager';
+  storeId: string;
+}
+
+/** Read on every request, so that a change of role or a sign-out applies at once. */
+export async function callerWhere(
+  db: Db,
+  column: 'sessions.id' | 'sessions.clockTokenHash',
+  value: string,
+): Promise<Caller> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'phone', 'name', 'role', 'storeId', 'createdAt'])
+    .select(['sessions.id as sessionId', 'biometricEnabled'])
+    .where(column, '=', value)
+    .$narrowType<{ phone: NotNull }>()
+    .executeTakeFirstOrThrow(signedOut);
+}
+
+export async function callerOfAccessToken({ db, secrets, clock }: Context, token: string): Promise<Caller> {
+  const sessionId = await secrets.readAccessToken(token, clock.now());
+  if (!sessionId) throw signedOut();
+  return callerWhere(db, 'sessions.id', sessionId);
+}
+
+export function callerOfClockToken({ db, secrets }: Context, token: string): Promise<Caller> {
+  return callerWhere(db, 'sessions.clockTokenHash', secrets.hash(token));
+}
+
+/**
+ * Makes one person's changes take turns, and refuses them once the account is deleted.
+ * Rows are locked in this order: the person, reservations, products.
+ */
+export async function lockCaller(tx: Tx, userId: string): Promise<void> {
+  await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('phone', 'is not', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut);
+}

@@ -1,0 +1,35 @@
+import {
+  issueClockToken,
+  refreshAccess,
+  revokeSession,
+  sendCode,
+  verifyCode,
+} from '@heartnote/domain/contracts/auth';
+import { SECOND } from '@heartnote/domain/durations';
+import { SIGN_IN } from '@heartnote/domain/signIn';
+import { networkOf } from '../../http/network';
+import { DONE, type Route, route } from '../../http/route';
+import { signInWithCode, textCode } from './codes';
+import { endSession, grantClockToken, renewAccess } from './sessions';
+
+export const authRoutes: Route[] = [
+  route(sendCode, async (context, { body, request }) => {
+    await textCode(context, body.phone, networkOf(request));
+    return { phone: body.phone, resendInSeconds: SIGN_IN.resendAfter / SECOND };
+  }),
+
+  route(verifyCode, (context, { body }) => signInWithCode(context, body)),
+
+  route(refreshAccess, async (context, { body }) => ({
+    accessToken: await renewAccess(context, body.refreshToken),
+  })),
+
+  route(revokeSession, async (context, { body }) => {
+    await endSession(context, body.refreshToken);
+    return DONE;
+  }),
+
+  route(issueClockToken, async (context, { caller }) => ({
+    clockToken: await grantClockToken(context, caller.sessionId),
+  })),
+];

@@ -1,0 +1,49 @@
+import type { ProductRow } from '../catalogue/products';
+import { type Entry, nameKeyOf } from './readEntries';
+
+export type Listed = Omit<ProductRow, 'storeId' | 'version' | 'updatedAt'>;
+
+/** The store's products, and those that earlier rows will create, ready to be matched with rows. */
+export class ProductIndex {
+  private readonly byBarcode = new Map<string, Listed>();
+  private readonly byName = new Map<string, Listed[]>();
+  private readonly claims = new Map<string, number>();
+
+  constructor(products: Listed[]) {
+    for (const product of products) this.add(product);
+  }
+
+  add(product: Listed): void {
+    if (product.barcode) this.byBarcode.set(product.barcode, product);
+    const key = nameKeyOf(product);
+    const namesakes = this.byName.get(key) ?? [];
+    namesakes.push(product);
+    this.byName.set(key, namesakes);
+  }
+
+  claim(product: Listed, row: number): void {
+    this.claims.set(product.id, row);
+  }
+
+  /** The row that has already spoken for this product. */
+  claimOn(product: Listed): number | undefined {
+    return this.claims.get(product.id);
+  }
+
+  /** By barcode or, where either side has none, by house, name and size. */
+  matches({ values, warnings }: Entry): Listed[] {
+    const scanned = values.barcode ? this.byBarcode.get(values.barcode) : undefined;
+    if (scanned) return [scanned];
+
+    const namesakes = (this.byName.get(nameKeyOf(values)) ?? []).filter(
+      (it) => !values.barcode || !it.barcode,
+    );
+    const sameSize = namesakes.filter(({ sizeMl }) => sizeMl === (values.sizeMl ?? null));
+    const withoutBarcode = sameSize.filter(({ barcode }) => !barcode);
+    if (sameSize.length > 0) return withoutBarcode.length > 0 ? withoutBarcode : sameSize;
+
+    // A price list with no sizes still means the products that it names.
+    const namesNoSize = !values.sizeMl && !warnings.some(({ field }) => field === 'sizeMl');
+    return namesNoSize ? namesakes.filter((product) => !this.claimOn(product)) : [];
+  }
+}

@@ -1,0 +1,42 @@
+import { forgetOldAllowances } from '../db/allowances';
+import type { Job } from '../dueWork';
+import type { Route } from '../http/route';
+import { accountRoutes } from './account/routes';
+import { forgetOldAttempts } from './auth/codes';
+import { authRoutes } from './auth/routes';
+import { forgetExpiredSessions } from './auth/sessions';
+import { catalogueRoutes } from './catalogue/routes';
+import { catalogueFileRoutes } from './catalogueFiles/routes';
+import { healthRoutes } from './health/routes';
+import { pushDueNotices } from './notices/push';
+import { noticeRoutes } from './notices/routes';
+import { requestRoutes } from './requests/routes';
+import { expireOverdueHolds, sendHoldReminders } from './reservations/deadlines';
+import { reservationRoutes } from './reservations/routes';
+import { stockRoutes } from './stock/routes';
+import { storeRoutes } from './stores/routes';
+import { teamRoutes } from './team/routes';
+
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...storeRoutes,
+  ...teamRoutes,
+  ...catalogueRoutes,
+  ...catalogueFileRoutes,
+  ...stockRoutes,
+  ...reservationRoutes,
+  ...requestRoutes,
+  ...noticeRoutes,
+];
+
+/** Pushing comes last, so that one sweep also sends the notices that it causes. */
+export const jobs: Job[] = [
+  expireOverdueHolds,
+  sendHoldReminders,
+  forgetOldAttempts,
+  forgetExpiredSessions,
+  forgetOldAllowances,
+  pushDueNotices,
+];

@@ -1,0 +1,60 @@
+import type { TeamMember } from '@heartnote/domain/contracts/team';
+import type { NotNull, SelectQueryBuilder } from 'kysely';
+import type { Db } from '../../db/connect';
+import type { Tables } from '../../db/tables';
+import { takeTurn, type Tx } from '../../db/transact';
+import { found, Refusal } from '../../http/refusal';
+import { room } from '../../live/rooms';
+import { managerIdsOf } from '../notices/notify';
+
+export function teamOf(db: Db, storeId: string): SelectQueryBuilder<Tables, 'users', TeamMember> {
+  return db.selectFrom('users').selectAll().where('storeId', '=', storeId).$narrowType<{ phone: NotNull }>();
+}
+
+async function finishChange(tx: Tx, storeId: string, userId: string): Promise<void> {
+  if ((await managerIdsOf(tx, storeId)).length === 0) {
+    throw new Refusal('last_manager', 'A store needs a manager. Make someone else a manager first');
+  }
+  tx.emit([room.user(userId)], { type: 'disconnect' });
+  tx.emit([room.team(storeId)], { type: 'team' });
+}
+
+/** Adds a person, making their account if they have none, or changes a member's role. */
+export async function enrol(
+  tx: Tx,
+  storeId: string,
+  { phone, name, role }: Pick<TeamMember, 'phone' | 'name' | 'role'>,
+): Promise<TeamMember> {
+  await takeTurn(tx, 'roster', storeId);
+  const member = await tx.db
+    .insertInto('users')
+    .values({ phone, name, role, storeId, createdAt: tx.now })
+    .onConflict((conflict) =>
+      conflict
+        .column('phone')
+        .doUpdateSet({ role, storeId })
+        .where((where) => where('users.storeId', 'is', null).or('users.storeId', '=', storeId)),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow(
+      () => new Refusal('other_store', "That number is on another store's team", { field: 'phone' }),
+    );
+  await finishChange(tx, storeId, member.id);
+  return { ...member, phone };
+}
+
+export async function dismiss(tx: Tx, storeId: string, userId: string): Promise<TeamMember> {
+  await takeTurn(tx, 'roster', storeId);
+  const member = found(
+    await teamOf(tx.db, storeId).where('id', '=', userId).executeTakeFirst(),
+    'team member',
+  );
+  const asShopper = { role: 'shopper', storeId: null } as const;
+  await tx.db
+    .updateTable('users')
+    .set({ ...asShopper, formerStoreId: storeId, leftTeamAt: tx.now })
+    .where('id', '=', userId)
+    .execute();
+  await finishChange(tx, storeId, userId);
+  return { ...member, ...asShopper };
+}

@@ -1,0 +1,16 @@
+import { listTeam, putOnTeam, removeFromTeam } from '@heartnote/domain/contracts/team';
+import { transact } from '../../db/transact';
+import { type Route, route } from '../../http/route';
+import { dismiss, enrol, teamOf } from './membership';
+
+export const teamRoutes: Route[] = [
+  route(listTeam, async ({ db }, { caller }) => ({
+    items: await teamOf(db, caller.storeId).orderBy('name').execute(),
+  })),
+
+  route(putOnTeam, (context, { caller, body }) => transact(context, (tx) => enrol(tx, caller.storeId, body))),
+
+  route(removeFromTeam, (context, { caller, params }) =>
+    transact(context, (tx) => dismiss(tx, caller.storeId, params.userId)),
+  ),
+];
