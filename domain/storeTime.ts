@@ -49,6 +49,11 @@ export function mondayOf(day: Day): Day {
   return addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 }
 
+/** Monday to Sunday of the week that holds this day. */
+export function daysOfWeek(day: Day): Day[] {
+  return Array.from({ length: 7 }, (_, index) => addDays(mondayOf(day), index));
+}
+
 export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name });

@@ -11,8 +11,11 @@ export interface Endpoint {
   access: Access;
   /** A call open to anyone that answers differently for a signed-in caller. */
   personalised?: true;
-  /** Also admits `Authorization: Clock <token>`, which a locked phone can read. */
-  acceptsClockToken?: true;
+  /**
+   * A queue may be sent from a locked phone, or after its owner has left the team.
+   * So this call also admits `Authorization: Clock <token>`, and former staff.
+   */
+  takesClockQueue?: true;
   summary: string;
   params?: z.ZodType;
   query?: z.ZodType;

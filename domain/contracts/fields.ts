@@ -18,6 +18,12 @@ export const day = z.iso
   .date('Must be a date, as 2027-01-31')
   .regex(PLAUSIBLE_YEAR, 'The year is out of range');
 
+/** An instant, or a day or `2027-01-11T10:00` on the store's own clock. */
+export const storeMoment = z.union(
+  [z.iso.datetime({ offset: true, local: true }).regex(PLAUSIBLE_YEAR, 'The year is out of range'), day],
+  'Must be an ISO 8601 time',
+);
+
 /** Trimmed text that may be empty. PostgreSQL cannot store the NUL character. */
 export function optionalText(max: number): z.ZodString {
   return z

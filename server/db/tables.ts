@@ -1,6 +1,8 @@
 import type { Role } from '@heartnote/domain/contracts/account';
 import type { NoticeSubject } from '@heartnote/domain/contracts/notices';
 import type { StockRequest } from '@heartnote/domain/contracts/requests';
+import type { SwapOffer } from '@heartnote/domain/contracts/swaps';
+import type { TimeEntry } from '@heartnote/domain/contracts/timeEntries';
 import type { CancelReason, HoldStatus } from '@heartnote/domain/holds';
 import type { MovementReason } from '@heartnote/domain/stock';
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
@@ -144,6 +146,37 @@ interface CountPreviews {
   createdAt: Time;
 }
 
+interface Shifts {
+  id: Generated<string>;
+  storeId: string;
+  staffId: string;
+  start: Time;
+  end: Time;
+  published: Generated<boolean>;
+}
+
+interface SwapOffers {
+  id: Generated<string>;
+  storeId: string;
+  fromShiftId: string;
+  toShiftId: string;
+  fromShift: JSONColumnType<SwapOffer['fromShift']>;
+  toShift: JSONColumnType<SwapOffer['toShift']>;
+  fromStaffId: string;
+  toStaffId: string;
+  status: Generated<SwapOffer['status']>;
+  createdAt: Time;
+  lapsesAt: Time;
+}
+
+interface TimeEntries extends Omit<TimeEntry, 'id' | 'staffName' | 'at' | 'review'> {
+  id: Generated<string>;
+  seq: Generated<number>;
+  at: Time;
+  review: JSONColumnType<TimeEntry['review'], string | null>;
+  checkAt: Time | null;
+}
+
 export interface Tables {
   stores: Stores;
   users: Users;
@@ -156,4 +189,7 @@ export interface Tables {
   stockMovements: StockMovements;
   stockRequests: StockRequests;
   countPreviews: CountPreviews;
+  shifts: Shifts;
+  swapOffers: SwapOffers;
+  timeEntries: TimeEntries;
 }

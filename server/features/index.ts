@@ -7,12 +7,16 @@ import { authRoutes } from './auth/routes';
 import { forgetExpiredSessions } from './auth/sessions';
 import { catalogueRoutes } from './catalogue/routes';
 import { catalogueFileRoutes } from './catalogueFiles/routes';
+import { flagMissingClockOuts } from './clock/openStretches';
+import { clockRoutes } from './clock/routes';
 import { healthRoutes } from './health/routes';
 import { pushDueNotices } from './notices/push';
 import { noticeRoutes } from './notices/routes';
 import { requestRoutes } from './requests/routes';
 import { expireOverdueHolds, sendHoldReminders } from './reservations/deadlines';
 import { reservationRoutes } from './reservations/routes';
+import { cancelLapsedOffers } from './schedule/lapses';
+import { scheduleRoutes } from './schedule/routes';
 import { stockRoutes } from './stock/routes';
 import { storeRoutes } from './stores/routes';
 import { teamRoutes } from './team/routes';
@@ -29,12 +33,16 @@ export const routes: Route[] = [
   ...reservationRoutes,
   ...requestRoutes,
   ...noticeRoutes,
+  ...scheduleRoutes,
+  ...clockRoutes,
 ];
 
 /** Pushing comes last, so that one sweep also sends the notices that it causes. */
 export const jobs: Job[] = [
   expireOverdueHolds,
   sendHoldReminders,
+  cancelLapsedOffers,
+  flagMissingClockOuts,
   forgetOldAttempts,
   forgetExpiredSessions,
   forgetOldAllowances,

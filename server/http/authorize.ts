@@ -13,7 +13,7 @@ export type CallerWith<Level extends Access> = {
 async function identify(context: Context, contract: Endpoint, authorization: string): Promise<Caller> {
   const [scheme = '', token = ''] = authorization.split(' ');
   if (/^bearer$/i.test(scheme)) return callerOfAccessToken(context, token);
-  if (/^clock$/i.test(scheme) && contract.acceptsClockToken) return callerOfClockToken(context, token);
+  if (/^clock$/i.test(scheme) && contract.takesClockQueue) return callerOfClockToken(context, token);
   throw signedOut();
 }
 
@@ -26,13 +26,16 @@ export async function authorize(
   if (access === 'anyone' && !(personalised && authorization)) return null;
 
   const caller = await identify(context, contract, authorization ?? '');
-  if (access === 'staff' && caller.role === 'shopper') {
-    throw new Refusal('forbidden', "Only the store's team can do that");
-  }
+  const countsAsStaff = caller.storeId ?? (contract.takesClockQueue && caller.formerStoreId);
+  if (access === 'staff' && !countsAsStaff) throw teamOnly();
   if (access === 'manager' && caller.role !== 'manager') throw managersOnly();
   return caller;
 }
 
 export function managersOnly(): Refusal {
   return new Refusal('forbidden', 'Only a manager can do that');
+}
+
+export function teamOnly(): Refusal {
+  return new Refusal('forbidden', "Only the store's team can do that");
 }

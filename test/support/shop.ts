@@ -7,6 +7,10 @@ import { freshDatabase } from './databases';
 
 export const STORE_POSITION = { lat: 51.5074, lng: -0.1278 };
 
+export function metresAway(metres, accuracyM = 15) {
+  return { lat: STORE_POSITION.lat + metres / 111_195, lng: STORE_POSITION.lng, accuracyM };
+}
+
 /** A real server on a database of its own, with ways to fill it. */
 export async function openShop(settings = {}) {
   const database = await freshDatabase();

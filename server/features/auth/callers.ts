@@ -8,6 +8,7 @@ import { signedOut } from '../../http/refusal';
 /** A signed-in person on one device. */
 export interface Caller extends User {
   sessionId: string;
+  formerStoreId: string | null;
 }
 
 /** A caller on a store's team. */
@@ -25,7 +26,7 @@ export async function callerWhere(
   return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'phone', 'name', 'role', 'storeId', 'createdAt'])
+    .select(['users.id', 'phone', 'name', 'role', 'storeId', 'formerStoreId', 'createdAt'])
     .select(['sessions.id as sessionId', 'biometricEnabled'])
     .where(column, '=', value)
     .$narrowType<{ phone: NotNull }>()

@@ -9,7 +9,8 @@ export interface Span {
 
 /** A time with a zone stands as it is. A day, or a time without a zone, is read on the store's clock. */
 export function inStoreTime(text: string, timeZone: string): string {
-  return fromZonedTime(text, timeZone).toISOString();
+  const hasZone = /T.*[Z+-]/.test(text);
+  return (hasZone ? new Date(text) : fromZonedTime(text, timeZone)).toISOString();
 }
 
 export function momentOf({ day, time }: WallClock, timeZone: string): string {

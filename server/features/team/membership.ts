@@ -3,7 +3,7 @@ import type { NotNull, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/connect';
 import type { Tables } from '../../db/tables';
 import { takeTurn, type Tx } from '../../db/transact';
-import { found, Refusal } from '../../http/refusal';
+import { Refusal } from '../../http/refusal';
 import { room } from '../../live/rooms';
 import { managerIdsOf } from '../notices/notify';
 
@@ -11,7 +11,8 @@ export function teamOf(db: Db, storeId: string): SelectQueryBuilder<Tables, 'use
   return db.selectFrom('users').selectAll().where('storeId', '=', storeId).$narrowType<{ phone: NotNull }>();
 }
 
-async function finishChange(tx: Tx, storeId: string, userId: string): Promise<void> {
+/** Undoes a change that leaves no manager; otherwise makes it apply at once. */
+export async function finishChange(tx: Tx, storeId: string, userId: string): Promise<void> {
   if ((await managerIdsOf(tx, storeId)).length === 0) {
     throw new Refusal('last_manager', 'A store needs a manager. Make someone else a manager first');
   }
@@ -41,20 +42,4 @@ export async function enrol(
     );
   await finishChange(tx, storeId, member.id);
   return { ...member, phone };
-}
-
-export async function dismiss(tx: Tx, storeId: string, userId: string): Promise<TeamMember> {
-  await takeTurn(tx, 'roster', storeId);
-  const member = found(
-    await teamOf(tx.db, storeId).where('id', '=', userId).executeTakeFirst(),
-    'team member',
-  );
-  const asShopper = { role: 'shopper', storeId: null } as const;
-  await tx.db
-    .updateTable('users')
-    .set({ ...asShopper, formerStoreId: storeId, leftTeamAt: tx.now })
-    .where('id', '=', userId)
-    .execute();
-  await finishChange(tx, storeId, userId);
-  return { ...member, ...asShopper };
 }

@@ -1,7 +1,9 @@
 import { listTeam, putOnTeam, removeFromTeam } from '@heartnote/domain/contracts/team';
 import { transact } from '../../db/transact';
 import { type Route, route } from '../../http/route';
-import { dismiss, enrol, teamOf } from './membership';
+import { withRoster } from '../schedule/roster';
+import { dismiss } from './leaving';
+import { enrol, teamOf } from './membership';
 
 export const teamRoutes: Route[] = [
   route(listTeam, async ({ db }, { caller }) => ({
@@ -11,6 +13,6 @@ export const teamRoutes: Route[] = [
   route(putOnTeam, (context, { caller, body }) => transact(context, (tx) => enrol(tx, caller.storeId, body))),
 
   route(removeFromTeam, (context, { caller, params }) =>
-    transact(context, (tx) => dismiss(tx, caller.storeId, params.userId)),
+    withRoster(context, caller, (roster) => dismiss(roster, params.userId)),
   ),
 ];
