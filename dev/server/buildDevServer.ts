@@ -1,10 +1,12 @@
 import { buildServer, type Server } from '@heartnote/server/buildServer';
 import { type Environment, readConfig } from '@heartnote/server/config';
 import { transact } from '@heartnote/server/db/transact';
+import { chatCompletionsModel } from '@heartnote/server/features/assistant/chatCompletions';
 import { startSession } from '@heartnote/server/features/auth/sessions';
 import { type Route, route } from '@heartnote/server/http/route';
 import { listPushes, loginWithoutCode, moveClock, readLastSms } from '../devContracts';
 import { createIfMissing, devDatabaseUrl } from './database';
+import { shopAssistant } from './model/shopAssistant';
 import { MovableClock, PushRelay, SmsOutbox } from './standIns';
 
 export interface DevServer extends Server {
@@ -51,7 +53,8 @@ export async function buildDevServer(
   await createIfMissing(config.DATABASE_URL);
 
   const standIns = { clock: new MovableClock(), sms: new SmsOutbox(), push: new PushRelay() };
-  const server = { ...(await buildServer(standIns, config)), ...standIns };
+  const model = chatCompletionsModel(config) ?? shopAssistant;
+  const server = { ...(await buildServer({ ...standIns, model }, config)), ...standIns };
   for (const serve of devRoutes(server)) serve(server.app, server.context);
   return server;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { id, instant, personName } from './fields';
+import { done, id, instant, personName } from './fields';
 
 export const user = z.object({
   id,
@@ -30,4 +30,13 @@ export const updateMe = endpoint({
   summary: 'Change your name, or record that this device uses biometrics',
   body: z.object({ name: personName.optional(), biometricEnabled: z.boolean().optional() }),
   output: user,
+});
+
+export const deleteMe = endpoint({
+  method: 'DELETE',
+  path: '/me',
+  access: 'signedIn',
+  summary: 'Delete your account and cancel its reservations; time records stay, under the name',
+  output: done,
+  refusals: ['last_manager'],
 });

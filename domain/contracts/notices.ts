@@ -13,7 +13,7 @@ export const NOTICE_SUBJECTS = [
   'timesheet',
   'time_review',
   'thread',
-  'none',
+  'reply',
 ] as const;
 export type NoticeSubject = (typeof NOTICE_SUBJECTS)[number];
 

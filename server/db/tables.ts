@@ -177,6 +177,39 @@ interface TimeEntries extends Omit<TimeEntry, 'id' | 'staffName' | 'at' | 'revie
   checkAt: Time | null;
 }
 
+interface ChatMessages {
+  id: Generated<string>;
+  seq: Generated<number>;
+  userId: string | null;
+  deviceId: string | null;
+  storeId: string;
+  role: 'user' | 'assistant';
+  text: string;
+  productIds: string[];
+  replyTo: string | null;
+  reported: Generated<boolean>;
+  createdAt: Time;
+}
+
+interface StaffMessages {
+  id: Generated<string>;
+  seq: Generated<number>;
+  storeId: string;
+  threadId: string;
+  senderId: string;
+  text: string;
+  at: Time;
+  readAt: Time | null;
+}
+
+interface Guidelines {
+  id: Generated<string>;
+  storeId: string;
+  title: string;
+  body: string;
+  updatedAt: Time;
+}
+
 export interface Tables {
   stores: Stores;
   users: Users;
@@ -192,4 +225,7 @@ export interface Tables {
   shifts: Shifts;
   swapOffers: SwapOffers;
   timeEntries: TimeEntries;
+  chatMessages: ChatMessages;
+  staffMessages: StaffMessages;
+  guidelines: Guidelines;
 }

@@ -2,6 +2,8 @@ import { forgetOldAllowances } from '../db/allowances';
 import type { Job } from '../dueWork';
 import type { Route } from '../http/route';
 import { accountRoutes } from './account/routes';
+import { assistantRoutes } from './assistant/routes';
+import { forgetOldGuestThreads } from './assistant/threads';
 import { forgetOldAttempts } from './auth/codes';
 import { authRoutes } from './auth/routes';
 import { forgetExpiredSessions } from './auth/sessions';
@@ -9,7 +11,9 @@ import { catalogueRoutes } from './catalogue/routes';
 import { catalogueFileRoutes } from './catalogueFiles/routes';
 import { flagMissingClockOuts } from './clock/openStretches';
 import { clockRoutes } from './clock/routes';
+import { guidelineRoutes } from './guidelines/routes';
 import { healthRoutes } from './health/routes';
+import { messageRoutes } from './messages/routes';
 import { pushDueNotices } from './notices/push';
 import { noticeRoutes } from './notices/routes';
 import { requestRoutes } from './requests/routes';
@@ -35,6 +39,9 @@ export const routes: Route[] = [
   ...noticeRoutes,
   ...scheduleRoutes,
   ...clockRoutes,
+  ...assistantRoutes,
+  ...messageRoutes,
+  ...guidelineRoutes,
 ];
 
 /** Pushing comes last, so that one sweep also sends the notices that it causes. */
@@ -46,5 +53,6 @@ export const jobs: Job[] = [
   forgetOldAttempts,
   forgetExpiredSessions,
   forgetOldAllowances,
+  forgetOldGuestThreads,
   pushDueNotices,
 ];

@@ -48,6 +48,7 @@ export async function setUpHttp(config: Config): Promise<FastifyInstance> {
     await app.register(cors, {
       origin: config.CORS_ORIGINS.split(',').map((origin) => origin.trim()),
       methods: ['GET', 'HEAD', 'POST', 'PATCH', 'DELETE'],
+      exposedHeaders: ['etag'],
       maxAge: 7200,
     });
   }

@@ -2,8 +2,10 @@ import { after, DAY } from '@heartnote/domain/durations';
 import type { Workplace } from '@heartnote/server/context';
 import { takeTurn, transact } from '@heartnote/server/db/transact';
 import { readStores } from '@heartnote/server/features/stores/readStore';
+import { seedNotes } from './notes';
 import { seedShopping } from './shopping';
 import { seedStores } from './stores';
+import { seedWork } from './work';
 
 async function settleNotices({ db, clock }: Workplace): Promise<void> {
   const yesterday = after(clock.now(), -DAY).toISOString();
@@ -19,6 +21,8 @@ export function seedIfEmpty(workplace: Workplace): Promise<void> {
 
     const stage = await seedStores(workplace);
     await seedShopping(stage);
+    await seedWork(stage);
+    await seedNotes(stage);
     await settleNotices(workplace);
   });
 }

@@ -29,6 +29,7 @@ create table users (
   check ((role = 'shopper') = (store_id is null))
 );
 create index users_by_store on users (store_id) where store_id is not null;
+create index users_by_former_store on users (former_store_id) where former_store_id is not null;
 
 -- One row for each signed-in device.
 create table sessions (

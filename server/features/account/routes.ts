@@ -1,11 +1,17 @@
-import { getMe, updateMe } from '@heartnote/domain/contracts/account';
+import { deleteMe, getMe, updateMe } from '@heartnote/domain/contracts/account';
 import { transact } from '../../db/transact';
-import { type Route, route } from '../../http/route';
+import { DONE, type Route, route } from '../../http/route';
 import { room } from '../../live/rooms';
 import { callerWhere, lockCaller } from '../auth/callers';
+import { deleteAccount } from './deleteAccount';
 
 export const accountRoutes: Route[] = [
   route(getMe, (_context, { caller }) => Promise.resolve(caller)),
+
+  route(deleteMe, async (context, { caller }) => {
+    await transact(context, (tx) => deleteAccount(tx, caller));
+    return DONE;
+  }),
 
   route(updateMe, (context, { caller, body: { name, biometricEnabled } }) =>
     transact(context, async (tx) => {

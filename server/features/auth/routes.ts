@@ -9,6 +9,7 @@ import { SECOND } from '@heartnote/domain/durations';
 import { SIGN_IN } from '@heartnote/domain/signIn';
 import { networkOf } from '../../http/network';
 import { DONE, type Route, route } from '../../http/route';
+import { adoptGuestThread } from '../assistant/threads';
 import { signInWithCode, textCode } from './codes';
 import { endSession, grantClockToken, renewAccess } from './sessions';
 
@@ -18,7 +19,11 @@ export const authRoutes: Route[] = [
     return { phone: body.phone, resendInSeconds: SIGN_IN.resendAfter / SECOND };
   }),
 
-  route(verifyCode, (context, { body }) => signInWithCode(context, body)),
+  route(verifyCode, async (context, { body, request }) => {
+    const signedIn = await signInWithCode(context, body);
+    await adoptGuestThread(context.db, signedIn.user.id, request);
+    return signedIn;
+  }),
 
   route(refreshAccess, async (context, { body }) => ({
     accessToken: await renewAccess(context, body.refreshToken),
