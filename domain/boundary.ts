@@ -27,6 +27,11 @@ export interface Boundary extends Position {
   radiusM: number;
 }
 
+/** A new store stands at 0, 0 until its manager sets where it is. */
+export function hasPosition({ lat, lng }: Position): boolean {
+  return lat !== 0 || lng !== 0;
+}
+
 /** Haversine distance in metres. */
 export function distanceBetween(a: Position, b: Position): number {
   const radians = (degrees: number): number => (degrees * Math.PI) / 180;

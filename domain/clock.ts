@@ -84,3 +84,7 @@ export function timeSpent(stretch: Stretch, state: 'working' | 'on_break', now: 
 export function timeWorked(stretches: Stretch[], now: Moment): number {
   return stretches.reduce((total, stretch) => total + timeSpent(stretch, 'working', now), 0);
 }
+
+export function totalWorked(stretches: { workedMs: number }[]): number {
+  return stretches.reduce((total, { workedMs }) => total + workedMs, 0);
+}

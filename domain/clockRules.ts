@@ -1,4 +1,12 @@
-import { type Boundary, BOUNDARY, distanceBetween, type Fix, isAtStore, isPrecise } from './boundary';
+import {
+  type Boundary,
+  BOUNDARY,
+  distanceBetween,
+  type Fix,
+  hasPosition,
+  isAtStore,
+  isPrecise,
+} from './boundary';
 import { CLOCK, CLOCK_STEPS, type ClockState, type Punch, stateOf, type Stretch } from './clock';
 import { after, elapsed, type Moment } from './durations';
 import { dayOf } from './storeTime';
@@ -56,6 +64,7 @@ export function shiftAround<Shift extends ShiftTimes>(
 }
 
 function adviceOnFix(fix: Fix | undefined, store: Boundary): string {
+  if (!hasPosition(store)) return "The store's position is not set. A manager can set it in Store settings.";
   if (fix && isPrecise(fix)) {
     const metres = distanceBetween(fix, store);
     const distance = metres < 2000 ? `${Math.round(metres / 10) * 10} m` : `${Math.round(metres / 1000)} km`;

@@ -1,4 +1,5 @@
 import { after, DAY, type Moment } from './durations';
+import { latinDigits } from './text';
 
 /** A calendar day on the store's wall, as `2027-01-08`. */
 export type Day = string;
@@ -52,6 +53,17 @@ export function mondayOf(day: Day): Day {
 /** Monday to Sunday of the week that holds this day. */
 export function daysOfWeek(day: Day): Day[] {
   return Array.from({ length: 7 }, (_, index) => addDays(mondayOf(day), index));
+}
+
+/** "9", "0930", "9.30" and "5 pm" all give `hh:mm`. */
+export function readTimeOfDay(typed: string): string | undefined {
+  const [, hours, minutes = '00', half] =
+    /^(\d{1,2})[:.,h]?([0-5]\d)?(?:([ap])\.?m?\.?)?$/.exec(
+      latinDigits(typed).toLowerCase().replace(/\s/g, ''),
+    ) ?? [];
+  if (!hours || Number(hours) > (half ? 12 : 24)) return undefined;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours) % 24;
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
 export function isTimeZone(name: string): boolean {

@@ -25,3 +25,10 @@ export const SWAP_STEPS: Record<SwapStep, { by: SwapParty; from: readonly SwapSt
 export function isLive({ status }: { status: SwapStatus }): boolean {
   return LIVE_SWAP_STATUSES.includes(status);
 }
+
+export function stepsOpenTo(party: SwapParty, { status }: { status: SwapStatus }): SwapStep[] {
+  const refusingFirst: SwapStep[] = ['decline', 'reject', 'cancel', 'accept', 'approve'];
+  return refusingFirst.filter(
+    (step) => SWAP_STEPS[step].by === party && SWAP_STEPS[step].from.includes(status),
+  );
+}

@@ -1,4 +1,5 @@
-import type { ClockEventType } from './clock';
+import type { ClockEventType, Punch } from './clock';
+import { formatDayAndTime } from './timeText';
 
 export const CLOCK_EVENT_NAMES: Record<ClockEventType, string> = {
   clock_in: 'Clock-in',
@@ -7,6 +8,11 @@ export const CLOCK_EVENT_NAMES: Record<ClockEventType, string> = {
   clock_out: 'Clock-out',
   auto_clock_out: 'Automatic clock-out',
 };
+
+/** "Clock-in, Mon 11 Jan, 09:56" */
+export function describePunch({ type, at }: Punch, timeZone: string): string {
+  return `${CLOCK_EVENT_NAMES[type]}, ${formatDayAndTime(at, timeZone)}`;
+}
 
 /** Why a manager should look at a time entry. */
 export const TIME_FLAGS = {

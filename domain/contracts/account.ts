@@ -15,6 +15,8 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 export type Role = User['role'];
 
+export const named = z.object({ name: personName });
+
 export const getMe = endpoint({
   method: 'GET',
   path: '/me',
@@ -28,7 +30,7 @@ export const updateMe = endpoint({
   path: '/me',
   access: 'signedIn',
   summary: 'Change your name, or record that this device uses biometrics',
-  body: z.object({ name: personName.optional(), biometricEnabled: z.boolean().optional() }),
+  body: named.extend({ biometricEnabled: z.boolean() }).partial(),
   output: user,
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { NumberReading } from '../numbers';
 import { readPhone } from '../phone';
+import { readTimeOfDay } from '../storeTime';
 
 export const id = z.guid('Must be a UUID').toLowerCase();
 export const byId = z.object({ id });
@@ -72,6 +73,8 @@ export const phone = z
     context.addIssue({ code: 'custom', message: reading.problem });
     return z.NEVER;
   });
+
+export const timeOfDay = z.string().transform(readTimeOfDay).pipe(z.string('Enter a time, such as 09:30'));
 
 export const done = z.object({ ok: z.literal(true) });
 

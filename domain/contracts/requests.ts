@@ -37,6 +37,15 @@ export const listRequests = endpoint({
   output: pageOf(stockRequest),
 });
 
+export const getRequest = endpoint({
+  method: 'GET',
+  path: '/stock-requests/:id',
+  access: 'signedIn',
+  summary: 'Read a request of yours',
+  params: byId,
+  output: stockRequest,
+});
+
 export const listRequestQueue = endpoint({
   method: 'GET',
   path: '/stock-requests/queue',

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
@@ -33,4 +33,19 @@ export async function spawnServer(env, { entry = 'dev/server/main.ts', cwd = ROO
       return exited;
     },
   };
+}
+
+/** Runs a command to its end, and gives its exit code and all that it printed. */
+export function run(command, args, options = {}) {
+  return new Promise((resolve) => {
+    execFile(command, args, { cwd: ROOT, maxBuffer: 2 ** 26, ...options }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, output: stdout + stderr }),
+    );
+  });
+}
+
+export function operator(databaseUrl, ...args) {
+  return run('npm', ['run', '--silent', 'operator', '--', ...args], {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
 }

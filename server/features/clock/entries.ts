@@ -1,8 +1,7 @@
 import { CLOCK, type Stretch, stretchesOf } from '@heartnote/domain/clock';
 import type { TimeEntry } from '@heartnote/domain/contracts/timeEntries';
 import { after, DAY, type Moment } from '@heartnote/domain/durations';
-import { CLOCK_EVENT_NAMES, describeFlags } from '@heartnote/domain/timeReview';
-import { formatDayAndTime } from '@heartnote/domain/timeText';
+import { describeFlags, describePunch } from '@heartnote/domain/timeReview';
 import type { Insertable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/connect';
 import type { Tables } from '../../db/tables';
@@ -49,9 +48,8 @@ export function announceEntry(tx: Tx, { id, staffId, storeId }: TimeEntry): void
   tx.emit([room.user(staffId), room.managers(storeId)], { type: 'time_entry', id });
 }
 
-/** "Clock-in, Mon 11 Jan, 09:56" */
-export async function describeEntry(db: Db, { type, at, storeId }: TimeEntry): Promise<string> {
-  return `${CLOCK_EVENT_NAMES[type]}, ${formatDayAndTime(at, (await readStore(db, storeId)).timezone)}`;
+export async function describeEntry(db: Db, entry: TimeEntry): Promise<string> {
+  return describePunch(entry, (await readStore(db, entry.storeId)).timezone);
 }
 
 async function tellOfEntry(tx: Tx, entry: TimeEntry): Promise<void> {

@@ -1,4 +1,4 @@
-import { hasEnded, stateOf, stretchesOf, timeSpent } from '@heartnote/domain/clock';
+import { hasEnded, stateOf, stretchesOf, timeSpent, totalWorked } from '@heartnote/domain/clock';
 import type { TimeEntry, Timesheet, WorkedStretch } from '@heartnote/domain/contracts/timeEntries';
 import { after, HOUR } from '@heartnote/domain/durations';
 import { type Day, dayOf, daysOfWeek, mondayOf } from '@heartnote/domain/storeTime';
@@ -9,10 +9,6 @@ import { spanOfDays } from '../stores/calendar';
 import { readStore } from '../stores/readStore';
 import { teamOf } from '../team/membership';
 import { entriesOf, inOrderFrom, STRETCH_REACH } from './entries';
-
-function totalOf(stretches: WorkedStretch[]): number {
-  return stretches.reduce((total, { workedMs }) => total + workedMs, 0);
-}
 
 function hoursOf(
   all: TimeEntry[],
@@ -38,7 +34,7 @@ function hoursOf(
   const entries = all
     .map((entry) => ({ ...entry, day: dayOfEntry.get(entry) ?? dayOf(entry.at, timeZone) }))
     .filter(({ day }) => days.includes(day));
-  return { stretches, entries, workedMs: totalOf(stretches) };
+  return { stretches, entries, workedMs: totalWorked(stretches) };
 }
 
 /** One for each member, and for anyone who has since left but worked that week. */
@@ -83,7 +79,7 @@ export function timesheetsAsCsv(timesheets: Timesheet[], week: Day): string {
     ['Name', ...days, 'Total hours', 'Entries to review'],
     ...timesheets.map(({ staffName, stretches, workedMs, entries }) => [
       staffName,
-      ...days.map((day) => inHours(totalOf(stretches.filter((stretch) => stretch.day === day)))),
+      ...days.map((day) => inHours(totalWorked(stretches.filter((stretch) => stretch.day === day)))),
       inHours(workedMs),
       entries.filter(awaitsReview).length,
     ]),

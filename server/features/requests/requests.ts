@@ -65,6 +65,10 @@ export async function askFor(
   });
 }
 
+export async function readRequest(db: Db, filter: Owner & { id: string }): Promise<StockRequest> {
+  return found(await requestsWhere(db, filter).executeTakeFirst(), 'request');
+}
+
 const ENDS_FROM = { cancelled: ['open'], closed: ['open', 'notified'] } as const;
 
 export function endRequest(
@@ -73,7 +77,7 @@ export function endRequest(
   status: keyof typeof ENDS_FROM,
 ): Promise<StockRequest> {
   return transact(workplace, async (tx) => {
-    const request = found(await requestsWhere(tx.db, filter).executeTakeFirst(), 'request');
+    const request = await readRequest(tx.db, filter);
     await tx.db
       .updateTable('stockRequests')
       .set({ status })

@@ -1,0 +1,17 @@
+import { listProducts, type Perfume } from '@heartnote/domain/contracts/catalogue';
+import { exchange } from './client';
+
+export interface Catalogue {
+  etag: string | undefined;
+  perfumes: Perfume[];
+}
+
+/** An unchanged catalogue comes back as the same object, so nothing is indexed, drawn or saved again. */
+export async function fetchCatalogue(storeId: string, known: Catalogue | undefined): Promise<Catalogue> {
+  const { status, data, headers } = await exchange(
+    listProducts,
+    { query: { storeId } },
+    { headers: { 'if-none-match': known?.etag }, validateStatus: (code) => code === 200 || code === 304 },
+  );
+  return known && status === 304 ? known : { etag: headers.etag as string | undefined, perfumes: data.items };
+}

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useIsManager } from '@/stores/account';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function MoreStack(): ReactElement {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={useIsManager()}>
+        {['requests', 'swaps', 'time-review', 'team'].map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,63 @@
+import type { TimeEntry } from '@heartnote/domain/contracts/timeEntries';
+import { counted } from '@heartnote/domain/text';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Loaded } from '@/components/layout/Loaded';
+import { Page } from '@/components/layout/Page';
+import { Scroll } from '@/components/layout/Scroll';
+import { WeekSwitch } from '@/components/schedule/WeekSwitch';
+import { ReviewSheet } from '@/components/timesheets/ReviewSheet';
+import { TimesheetCard } from '@/components/timesheets/TimesheetCard';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/Button';
+import { useExportTimesheets, useFlaggedEntries, useTimesheets } from '@/hooks/useTimesheets';
+import { useWeek } from '@/hooks/useWeek';
+import { useIsManager } from '@/stores/account';
+
+export default function Timesheets(): ReactElement {
+  const [week, isManager, exporting] = [useWeek(), useIsManager(), useExportTimesheets()];
+  const timesheets = useTimesheets(week.monday);
+  const toReview = useFlaggedEntries().data?.length ?? 0;
+  const [reviewing, setReviewing] = useState<TimeEntry>();
+  const share = isManager && (
+    <IconButton
+      icon="share-outline"
+      label="Export this week as CSV"
+      disabled={exporting.busy}
+      onPress={() => exporting.run(week.monday)}
+    />
+  );
+
+  return (
+    <Page
+      back
+      title="Timesheets"
+      subtitle="Hours net of breaks"
+      actions={share}
+      toolbar={<WeekSwitch week={week} />}
+    >
+      <Loaded read={timesheets} bones="cards">
+        {(sheets) => (
+          <Scroll source={timesheets}>
+            {toReview > 0 && (
+              <Banner
+                icon="flag-outline"
+                title={`${counted(toReview, 'entry', 'entries')} to review`}
+                detail="Accept, correct or dismiss each one"
+                onPress={() => router.push('/more/time-review')}
+              />
+            )}
+            {sheets.map((sheet) => (
+              <TimesheetCard
+                key={sheet.staffId}
+                sheet={sheet}
+                onReview={isManager ? setReviewing : undefined}
+              />
+            ))}
+          </Scroll>
+        )}
+      </Loaded>
+      {reviewing && <ReviewSheet entry={reviewing} onClose={() => setReviewing(undefined)} />}
+    </Page>
+  );
+}

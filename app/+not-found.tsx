@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { NothingHere } from '@/components/layout/Loaded';
+import { Page } from '@/components/layout/Page';
+
+export default function MissingScreen(): ReactElement {
+  return (
+    <Page back>
+      <NothingHere />
+    </Page>
+  );
+}

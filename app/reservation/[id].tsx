@@ -1,0 +1,58 @@
+import type { Reservation } from '@heartnote/domain/contracts/reservations';
+import { allows, isOverdue } from '@heartnote/domain/holds';
+import { formatRecent } from '@heartnote/domain/timeText';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CancelHoldButton } from '@/components/holds/CancelHoldButton';
+import { HOLD_STATUS } from '@/components/holds/holdText';
+import { PickupPass } from '@/components/holds/PickupPass';
+import { Loaded } from '@/components/layout/Loaded';
+import { Page } from '@/components/layout/Page';
+import { Scroll } from '@/components/layout/Scroll';
+import { StoreCard } from '@/components/shop/StoreCard';
+import { Card } from '@/components/ui/Card';
+import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
+import { useNow } from '@/hooks/useDevice';
+import { useReservation } from '@/hooks/useReservations';
+import { useStore } from '@/hooks/useStores';
+
+function stepsOf(
+  { status, createdAt, readyAt, closedAt }: Reservation,
+  timeZone: string,
+  now: Date,
+): TimelineStep[] {
+  const step = (label: string, at: string | null, state: TimelineStep['state'] = 'done'): TimelineStep =>
+    at ? { label, state, time: formatRecent(at, timeZone, now) } : { label, state: 'ahead' };
+  const [reserved, ready] = [step('Reserved', createdAt), step('Ready', readyAt)];
+  if (status !== 'cancelled' && status !== 'expired') return [reserved, ready, step('Collected', closedAt)];
+  return [reserved, ...(readyAt ? [ready] : []), step(HOLD_STATUS[status].label, closedAt, 'stopped')];
+}
+
+export default function Pass(): ReactElement {
+  const read = useReservation(useLocalSearchParams<{ id: string }>().id);
+  const [store, now] = [useStore(read.data?.storeId), useNow()];
+  return (
+    <Page back title="Reservation" offlineNote="Your pass still works">
+      <Loaded read={read} bones="detail">
+        {(known) => {
+          // An offline copy cannot hear of its own expiry.
+          const hold: Reservation = isOverdue(known, now)
+            ? { ...known, status: 'expired', closedAt: known.holdUntil }
+            : known;
+          return (
+            <Scroll source={read}>
+              <PickupPass hold={hold} store={store} now={now} />
+              <Card>
+                <Timeline steps={stepsOf(hold, store.timezone, now)} />
+              </Card>
+              <StoreCard store={store} />
+              {allows(hold.status, 'cancelByShopper') && (
+                <CancelHoldButton hold={hold} look="dangerTinted" label="Cancel reservation" />
+              )}
+            </Scroll>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+}

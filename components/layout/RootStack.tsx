@@ -1,0 +1,62 @@
+import { router, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { BiometricOffer } from '@/components/account/BiometricOffer';
+import { useClockQueueReplay } from '@/hooks/useClock';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useNoticeAlerts } from '@/hooks/useNotices';
+import { inBackground } from '@/services/faults';
+import { registerForPush } from '@/services/push';
+import { useAccount, useIsManager, useIsOnTeam } from '@/stores/account';
+import { NeedsStore } from './NeedsStore';
+
+/** What runs for as long as someone is signed in. */
+function SignedIn(): ReactElement {
+  useNoticeAlerts();
+  useClockQueueReplay();
+  useEffect(() => inBackground(registerForPush()), []);
+  return <BiometricOffer />;
+}
+
+/** Closes every screen when a session ends, so that the next person sees nothing of the last. */
+function useFreshStartAfterSession(): void {
+  const lastChange = useAccount((account) => account.lastChange);
+  useEffect(() => {
+    if (lastChange !== 'signedOut' && lastChange !== 'expired') return;
+    if (router.canDismiss()) router.dismissAll();
+    router.replace(lastChange === 'expired' ? '/sign-in' : '/welcome');
+  }, [lastChange]);
+}
+
+function withStore({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  return /^(index|\(auth\))/.test(route.name) ? children : <NeedsStore>{children}</NeedsStore>;
+}
+
+export function RootStack(): ReactElement {
+  const userId = useAccount(({ user }) => user?.id);
+  const [isOnTeam, isManager] = [useIsOnTeam(), useIsManager()];
+  useLiveUpdates();
+  useFreshStartAfterSession();
+
+  const screensFor: [allowed: boolean, names: string[]][] = [
+    [true, ['index', 'privacy']],
+    [!userId, ['(auth)/welcome', '(auth)/sign-in']],
+    [Boolean(userId), ['reserved/[id]', 'requested/[id]', 'reservation/[id]', 'notices']],
+    [!isOnTeam, ['(shopper)', 'product/[id]']],
+    [isOnTeam, ['(staff)', 'scan']],
+    [isManager, ['manage/product', 'manage/import', 'manage/store', 'manage/guideline']],
+  ];
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={withStore}>
+        {screensFor.map(([allowed, names]) => (
+          <Stack.Protected key={names.join()} guard={allowed}>
+            {names.map((name) => (
+              <Stack.Screen key={name} name={name} />
+            ))}
+          </Stack.Protected>
+        ))}
+      </Stack>
+      {userId && <SignedIn key={userId} />}
+    </>
+  );
+}

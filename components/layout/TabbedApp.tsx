@@ -1,0 +1,80 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WaitingCount } from '@/components/ui/Capsule';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, size } from '@/constants/theme';
+import { AboveTabBar } from './Page';
+
+type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
+
+interface Tab {
+  label: string;
+  icon: WithOutline<IconName>;
+  waiting?: number;
+}
+
+interface Props {
+  /** By route name, in order. */
+  tabs: Record<string, Tab>;
+}
+
+function Bar({ tabs, state, navigation, insets }: Props & BottomTabBarProps): ReactElement {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const { label, icon, waiting } = tabs[name] as Tab;
+        const isOpen = index === state.index;
+        const color = isOpen ? 'green' : 'hint';
+        function open(): void {
+          // The event is what takes an open tab back to its first page.
+          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+          if (!isOpen) navigation.navigate(name);
+        }
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isOpen}
+            aria-label={waiting ? `${label}, ${waiting} waiting` : label}
+            onPress={open}
+            style={styles.tab}
+          >
+            <Icon name={isOpen ? icon : `${icon}-outline`} size={24} color={color} />
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {label}
+            </Text>
+            <View style={styles.count}>
+              <WaitingCount count={waiting} />
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabbedApp({ tabs }: Props): ReactElement {
+  return (
+    <AboveTabBar value>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <Bar {...bar} tabs={tabs} />}>
+        {Object.keys(tabs).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </AboveTabBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.white,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, height: size.tabBar - 1 },
+  count: { position: 'absolute', top: 5, left: '50%', marginLeft: 3 },
+});

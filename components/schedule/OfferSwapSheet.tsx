@@ -1,0 +1,68 @@
+import type { Shift } from '@heartnote/domain/contracts/shifts';
+import { elapsed } from '@heartnote/domain/durations';
+import { addDays, dayOf, mondayOf } from '@heartnote/domain/storeTime';
+import { formatDay, formatDayAndRange, formatTimeRange } from '@heartnote/domain/timeText';
+import { type ReactElement, useState } from 'react';
+import { ChangeSheet } from '@/components/layout/ChangeSheet';
+import { Loaded } from '@/components/layout/Loaded';
+import { idOf } from '@/components/layout/Scroll';
+import { ChipGroup } from '@/components/ui/Chip';
+import { Caption } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useDevice';
+import { useOfferSwap, useShifts } from '@/hooks/useSchedule';
+import { useStore } from '@/hooks/useStores';
+
+/** Offers a shift for a colleague's in the same week, or the week before or after. */
+export function OfferSwapSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
+  const [{ timezone }, now] = [useStore(), useNow()];
+  const startDay = ({ start }: Shift): string => dayOf(start, timezone);
+  const nearby = useShifts(addDays(mondayOf(startDay(shift)), -7), 21);
+  const [chosenDay, setDay] = useState(startDay(shift));
+  const [chosenId, setChosenId] = useState<string>();
+  const offer = useOfferSwap(shift.id, { inline: true, onDone: onClose });
+
+  const candidates =
+    nearby.data?.filter(
+      ({ staffId, published, start }) => staffId !== shift.staffId && published && elapsed(now, start) > 0,
+    ) ?? [];
+  const days = [...new Set(candidates.map(startDay))];
+  const day = days.includes(chosenDay) ? chosenDay : days[0];
+  const thatDay = candidates.filter((other) => startDay(other) === day);
+  const labels = new Map(
+    thatDay.map((other) => [other.id, `${formatTimeRange(other, timezone)} · ${other.staffName}`]),
+  );
+  const chosen = thatDay.find(({ id }) => id === chosenId);
+
+  return (
+    <ChangeSheet
+      title="Offer swap"
+      detail={`You give ${formatDayAndRange(shift, timezone)}.`}
+      action={{
+        label: chosen ? 'Send offer' : 'Choose a shift to take',
+        disabled: !chosen,
+        onPress: () => chosen && offer.run(chosen.id),
+      }}
+      change={offer}
+      onClose={onClose}
+    >
+      <Loaded read={nearby} bones="rows">
+        {() =>
+          day ? (
+            <>
+              <ChipGroup label="Day" options={days} labelOf={formatDay} chosen={day} onChoose={setDay} />
+              <ChipGroup
+                label="You take"
+                options={thatDay.map(idOf)}
+                labelOf={(id) => labels.get(id) ?? ''}
+                chosen={chosenId}
+                onChoose={setChosenId}
+              />
+            </>
+          ) : (
+            <Caption>No colleague has a published shift around then.</Caption>
+          )
+        }
+      </Loaded>
+    </ChangeSheet>
+  );
+}

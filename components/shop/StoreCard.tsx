@@ -1,0 +1,43 @@
+import type { Store } from '@heartnote/domain/contracts/stores';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Caption, Text } from '@/components/ui/Text';
+import { dotted } from '@/utils/format';
+import { dial, showDirections } from '@/utils/links';
+
+export function StoreSummary({ store }: { store: Store }): ReactElement {
+  return (
+    <Column>
+      <Text variant="strong">{store.name}</Text>
+      <Caption>{dotted(store.address, store.hours)}</Caption>
+    </Column>
+  );
+}
+
+export function StoreCard({ store }: { store: Store }): ReactElement {
+  return (
+    <Card look="quiet">
+      <StoreSummary store={store} />
+      <Row align="stretch">
+        <Button
+          small
+          grow
+          look="tinted"
+          icon="navigate-outline"
+          label="Directions"
+          onPress={() => showDirections(store)}
+        />
+        <Button
+          small
+          grow
+          look="tinted"
+          icon="call-outline"
+          label="Call the store"
+          onPress={() => dial(store.phone)}
+        />
+      </Row>
+    </Card>
+  );
+}

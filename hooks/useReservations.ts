@@ -1,0 +1,99 @@
+import type { BodyOf, OutputOf } from '@heartnote/domain/contracts/endpoint';
+import type { Paged } from '@heartnote/domain/contracts/fields';
+import {
+  cancelReservation,
+  collectReservation,
+  confirmPutBack,
+  createReservation,
+  getReservation,
+  listPickups,
+  listReservations,
+  markReady,
+  type Reservation,
+} from '@heartnote/domain/contracts/reservations';
+import type { QueryKey } from '@tanstack/react-query';
+import { call } from '@/api/client';
+import { queryClient } from '@/services/cache/queryClient';
+import { useUser } from '@/stores/account';
+import { type Change, type Reaction, useChange } from './useChange';
+import { useClientId } from './useClientId';
+import { type Read, usePagedRead, useRead } from './useRead';
+
+function keyOf(id: string): QueryKey {
+  return ['account', 'reservation', id];
+}
+
+export function useMyReservations(): Read<Paged<Reservation>> {
+  const user = useUser();
+  return usePagedRead({
+    key: ['account', 'reservations', user?.id],
+    fetch: (cursor) => call(listReservations, { query: { cursor } }),
+    refreshOn: ['reservation'],
+    offline: true,
+    enabled: Boolean(user),
+  });
+}
+
+/** From the shopper's list where it is there, so that the pass opens at once and offline. */
+export function useReservation(id: string): Read<Reservation> {
+  const mine = useMyReservations();
+  const listed = mine.data?.items.find((hold) => hold.id === id);
+  const fetched = useRead({
+    key: keyOf(id),
+    fetch: () => call(getReservation, { params: { id } }),
+    refreshOn: ['reservation'],
+    enabled: !listed,
+  });
+  return listed ? { ...mine, data: listed } : fetched;
+}
+
+export function useReserve(productId: string, reaction: Reaction<Reservation>): Change<number> {
+  const [id, renewId] = useClientId();
+  async function send(qty: number): Promise<Reservation> {
+    const hold = await call(createReservation, { body: { id, productId, qty } });
+    queryClient.setQueryData(keyOf(hold.id), hold);
+    renewId();
+    return hold;
+  }
+  return useChange({ ...reaction, send, refreshes: ['reservation', 'request', 'catalogue'] });
+}
+
+export function useCancelHold(
+  id: string,
+  reaction: Reaction<Reservation>,
+): Change<BodyOf<typeof cancelReservation>> {
+  return useChange({
+    ...reaction,
+    send: (body) => call(cancelReservation, { params: { id }, body }),
+    refreshes: ['reservation'],
+  });
+}
+
+export function useCollectHold(
+  id: string,
+  reaction: Reaction<Reservation>,
+): Change<BodyOf<typeof collectReservation>> {
+  return useChange({
+    ...reaction,
+    send: (body) => call(collectReservation, { params: { id }, body }),
+    refreshes: ['reservation'],
+  });
+}
+
+export function useHoldStep(id: string, reaction: Reaction<Reservation>): Change<'ready' | 'putBack'> {
+  return useChange({
+    ...reaction,
+    send: (step) => call(step === 'ready' ? markReady : confirmPutBack, { params: { id } }),
+    refreshes: ['reservation'],
+  });
+}
+
+/** Without `q`, the queue, which is kept for use offline. */
+export function usePickups(q?: string): Read<OutputOf<typeof listPickups>> {
+  return usePagedRead({
+    key: ['account', 'pickups', q],
+    fetch: (cursor) => call(listPickups, { query: { q, cursor } }),
+    refreshOn: ['reservation'],
+    offline: !q,
+  });
+}

@@ -1,0 +1,89 @@
+import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
+import {
+  copyLastWeek,
+  createShift,
+  deleteShift,
+  listShifts,
+  publishWeek,
+  type Shift,
+  updateShift,
+} from '@heartnote/domain/contracts/shifts';
+import { listSwaps, offerSwap, type SwapOffer, swapSteps } from '@heartnote/domain/contracts/swaps';
+import { addDays, type Day } from '@heartnote/domain/storeTime';
+import type { SwapStep } from '@heartnote/domain/swaps';
+import { call, itemsOf } from '@/api/client';
+import { type Change, type Reaction, useChange } from './useChange';
+import { useClientId } from './useClientId';
+import { type Read, useRead } from './useRead';
+
+/** The server turns the days into the store's own bounds. */
+export function useShifts(from: Day, days: number): Read<Shift[]> {
+  return useRead({
+    key: ['account', 'shifts', from, days],
+    fetch: () => itemsOf(call(listShifts, { query: { from, to: addDays(from, days) } })),
+    refreshOn: ['shift', 'team'],
+  });
+}
+
+/** Edits the shift with this id or, with none, adds one. */
+export function useSaveShift(
+  id: string | undefined,
+  reaction: Reaction<Shift>,
+): Change<BodyOf<typeof createShift>> {
+  const [newId] = useClientId();
+  return useChange({
+    ...reaction,
+    send: (body) =>
+      id ? call(updateShift, { params: { id }, body }) : call(createShift, { body: { ...body, id: newId } }),
+    refreshes: ['shift', 'swap'],
+  });
+}
+
+export function useDeleteShift(reaction: Reaction<unknown>): Change<string> {
+  return useChange({
+    ...reaction,
+    send: (id) => call(deleteShift, { params: { id } }),
+    refreshes: ['shift', 'swap'],
+  });
+}
+
+export function useCopyLastWeek(reaction: Reaction<{ copied: number; skipped: number }>): Change<Day> {
+  return useChange({
+    ...reaction,
+    send: (week) => call(copyLastWeek, { body: { week } }),
+    refreshes: ['shift'],
+  });
+}
+
+export function usePublishWeek(reaction: Reaction<unknown>): Change<Day> {
+  return useChange({
+    ...reaction,
+    send: (week) => call(publishWeek, { body: { week } }),
+    refreshes: ['shift'],
+  });
+}
+
+export function useSwaps(): Read<SwapOffer[]> {
+  return useRead({
+    key: ['account', 'swaps'],
+    fetch: () => itemsOf(call(listSwaps, {})),
+    refreshOn: ['swap'],
+  });
+}
+
+export function useOfferSwap(fromShiftId: string, reaction: Reaction<SwapOffer>): Change<string> {
+  const [id] = useClientId();
+  return useChange({
+    ...reaction,
+    send: (toShiftId) => call(offerSwap, { body: { id, fromShiftId, toShiftId } }),
+    refreshes: ['swap'],
+  });
+}
+
+export function useSwapStep(id: string, reaction: Reaction<SwapOffer>): Change<SwapStep> {
+  return useChange({
+    ...reaction,
+    send: (step) => call(swapSteps[step], { params: { id } }),
+    refreshes: ['swap', 'shift'],
+  });
+}

@@ -1,0 +1,81 @@
+import type { Product } from '@heartnote/domain/contracts/catalogue';
+import { exportCatalogue } from '@heartnote/domain/contracts/catalogueFiles';
+import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
+import type { Paged } from '@heartnote/domain/contracts/fields';
+import type { Reservation } from '@heartnote/domain/contracts/reservations';
+import {
+  adjustStock,
+  createProduct,
+  findByBarcode,
+  listProductHolds,
+  listStockHistory,
+  type StockMovement,
+  updateProduct,
+} from '@heartnote/domain/contracts/stockroom';
+import { call, download, itemsOf } from '@/api/client';
+import { device } from '@/services/device/ports';
+import { type Change, type Reaction, useChange } from './useChange';
+import { useClientId } from './useClientId';
+import { type Read, usePagedRead, useRead } from './useRead';
+
+export function useProductHolds(id: string): Read<Reservation[]> {
+  return useRead({
+    key: ['account', 'holds', id],
+    fetch: () => itemsOf(call(listProductHolds, { params: { id } })),
+    refreshOn: ['reservation'],
+  });
+}
+
+export function useStockHistory(id: string): Read<Paged<StockMovement>> {
+  return usePagedRead({
+    key: ['account', 'history', id],
+    fetch: (cursor) => call(listStockHistory, { params: { id }, query: { cursor } }),
+    refreshOn: ['stock', 'catalogue'],
+  });
+}
+
+export function useBarcodeLookup(reaction: Reaction<Product>): Change<string> {
+  return useChange({ ...reaction, send: (code) => call(findByBarcode, { params: { code } }) });
+}
+
+export function useAdjustStock(
+  productId: string,
+  reaction: Reaction<Product>,
+): Change<BodyOf<typeof adjustStock>> {
+  const [id] = useClientId();
+  return useChange({
+    ...reaction,
+    send: (body) => call(adjustStock, { params: { id: productId }, body: { ...body, id } }),
+    refreshes: ['catalogue', 'reservation'],
+  });
+}
+
+/** Edits the product with this id or, with none, adds one. */
+export function useSaveProduct(
+  id: string | undefined,
+  reaction: Reaction<Product>,
+): Change<BodyOf<typeof createProduct>> {
+  const [newId] = useClientId();
+  return useChange({
+    ...reaction,
+    send: (body) =>
+      id
+        ? call(updateProduct, { params: { id }, body })
+        : call(createProduct, { body: { ...body, id: newId } }),
+    refreshes: ['catalogue'],
+  });
+}
+
+export function useArchiveProduct(id: string, reaction: Reaction<Product>): Change<boolean> {
+  return useChange({
+    ...reaction,
+    send: (archived) => call(updateProduct, { params: { id }, body: { archived } }),
+    refreshes: ['catalogue'],
+  });
+}
+
+export function useExportCatalogue(): Change<void> {
+  return useChange({
+    send: async () => device().files.shareCsv('catalogue.csv', await download(exportCatalogue, {})),
+  });
+}

@@ -1,0 +1,39 @@
+import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
+import { listStores, type Store, updateStore } from '@heartnote/domain/contracts/stores';
+import { call, itemsOf } from '@/api/client';
+import { useAccount } from '@/stores/account';
+import { useVisit } from '@/stores/visit';
+import { type Change, type Reaction, useChange } from './useChange';
+import { type Read, useRead } from './useRead';
+
+export function useStores(): Read<Store[]> {
+  return useRead({
+    key: ['public', 'stores'],
+    fetch: () => itemsOf(call(listStores, {})),
+    refreshOn: ['store'],
+    offline: true,
+  });
+}
+
+/** The store with this id; without one, the member's own or the one that the shopper has chosen. */
+export function useStoreIfLoaded(id?: string): Store | undefined {
+  const stores = useStores().data;
+  const ownId = useAccount(({ user }) => user?.storeId);
+  const chosenId = useVisit(({ chosenStoreId }) => chosenStoreId);
+  return stores?.find((store) => store.id === (id ?? ownId ?? chosenId)) ?? stores?.[0];
+}
+
+/** For use inside `NeedsStore`, which every screen after the welcome is. */
+export function useStore(id?: string): Store {
+  const store = useStoreIfLoaded(id);
+  if (!store) throw new Error('useStore was called before the stores had loaded');
+  return store;
+}
+
+export function useSaveStore(id: string, reaction: Reaction<Store>): Change<BodyOf<typeof updateStore>> {
+  return useChange({
+    ...reaction,
+    send: (body) => call(updateStore, { params: { id }, body }),
+    refreshes: ['store'],
+  });
+}

@@ -1,0 +1,38 @@
+import { configureApi } from '@/api/client';
+import { useAccount } from '@/stores/account';
+import { loadClockBook } from '@/stores/clockBook';
+import { useVisit } from '@/stores/visit';
+import { keepOfflineCopy, restoreOfflineCopy } from './cache/offlineCopy';
+import { watchConnectivity, whenInForeground } from './connectivity';
+import { eraseCredentialsOfEarlierInstall } from './credentials';
+import { device, type DevicePorts, plugInDevice } from './device/ports';
+import { inBackground, reportFault } from './faults';
+import { endSession, unlockSession } from './session';
+
+let opening: Promise<void> | undefined;
+
+/** All that the background check needs, when the system starts the app with no screen. */
+export function wireUp(ports: DevicePorts): void {
+  plugInDevice(ports);
+  configureApi({ baseUrl: ports.apiUrl, onSessionEnded: () => inBackground(endSession('expired')) });
+}
+
+async function open(): Promise<void> {
+  watchConnectivity(device().apiUrl);
+  await Promise.all([
+    useAccount.persist.rehydrate(),
+    useVisit.persist.rehydrate(),
+    restoreOfflineCopy(),
+    loadClockBook().catch(reportFault),
+    eraseCredentialsOfEarlierInstall().catch(reportFault),
+  ]);
+  keepOfflineCopy();
+  // iOS may launch the app for a location update, when nobody is there to answer a prompt.
+  await whenInForeground();
+  await unlockSession();
+}
+
+/** Brings back what the phone remembers, once, when the first screen mounts. */
+export function openApp(): Promise<void> {
+  return (opening ??= open());
+}

@@ -1,0 +1,83 @@
+import { deleteMe, updateMe, type User } from '@heartnote/domain/contracts/account';
+import { revokeSession, type SignedIn } from '@heartnote/domain/contracts/auth';
+import { call } from '@/api/client';
+import { useAccount } from '@/stores/account';
+import { useVisit } from '@/stores/visit';
+import { forgetAccountData } from './cache/offlineCopy';
+import { queryClient } from './cache/queryClient';
+import { sendClockQueue } from './clock/queue';
+import { goOffDuty } from './clock/tracking';
+import { eraseCredentials, keepRefreshToken, readRefreshToken } from './credentials';
+import { device } from './device/ports';
+import { inBackground } from './faults';
+
+let unlocking: Promise<void> | undefined;
+
+/** Leaves nothing of the account on the phone, except its unsent clock events. */
+export async function endSession(lastChange: 'signedOut' | 'expired'): Promise<void> {
+  useVisit.setState({ pastWelcome: false });
+  useAccount.setState({
+    user: null,
+    accessToken: null,
+    refreshToken: null,
+    usesBiometrics: false,
+    agreedToAssistant: false,
+    phase: 'open',
+    lastChange,
+  });
+  inBackground(device().notifications.reset());
+  await Promise.all([forgetAccountData(), eraseCredentials(), goOffDuty()]);
+}
+
+async function openWithSavedToken(): Promise<void> {
+  if (!useAccount.getState().user) return void useAccount.setState({ phase: 'open' });
+  const refreshToken = await readRefreshToken().catch(() => undefined);
+  if (refreshToken === null) return endSession('expired');
+  useAccount.setState(refreshToken ? { refreshToken, phase: 'open' } : { phase: 'locked' });
+}
+
+/** Needs no network. The token is read once and then held in memory, so there is one prompt for each launch. */
+export function unlockSession(): Promise<void> {
+  return (unlocking ??= openWithSavedToken().finally(() => (unlocking = undefined)));
+}
+
+export async function beginSession({ user, accessToken, refreshToken }: SignedIn): Promise<void> {
+  await keepRefreshToken(refreshToken, false);
+  useAccount.setState({ user, accessToken, refreshToken, lastChange: 'signedIn' });
+}
+
+export async function signOut(): Promise<void> {
+  const { refreshToken } = useAccount.getState();
+  await endSession('signedOut');
+  if (refreshToken) inBackground(call(revokeSession, { body: { refreshToken } }));
+}
+
+export async function deleteAccount(): Promise<void> {
+  // After this there is no signing in again to send them.
+  await sendClockQueue();
+  await call(deleteMe, {});
+  await endSession('signedOut');
+}
+
+/** Takes the server's word on the profile. What was cached under another role or store is dropped. */
+export async function adoptProfile(user: User): Promise<void> {
+  const known = useAccount.getState().user;
+  if (known?.id !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
+  useAccount.setState({ user });
+  if (known.role !== user.role || known.storeId !== user.storeId) await forgetAccountData();
+  if (known.storeId !== user.storeId) await goOffDuty();
+  await queryClient.invalidateQueries({ queryKey: ['account'] });
+}
+
+/** Gives false, and changes nothing, if the person cancels the prompt. */
+export async function setBiometricSignIn(enabled: boolean): Promise<boolean> {
+  const { refreshToken } = useAccount.getState();
+  if (!refreshToken || (enabled && !(await device().biometrics.confirm()))) return false;
+  try {
+    await keepRefreshToken(refreshToken, enabled);
+  } catch {
+    return false;
+  }
+  inBackground(call(updateMe, { body: { biometricEnabled: enabled } }));
+  return true;
+}

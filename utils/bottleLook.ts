@@ -1,0 +1,26 @@
+import { fold } from '@heartnote/domain/text';
+import { type BottleShape, type Palette, PALETTES, SHAPES } from '@/constants/bottles';
+
+function hashOf(text: string): number {
+  return [...fold(text)].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 1_000_003, 0);
+}
+
+function pick<Choice>(choices: Record<string, Choice>, text: string): Choice {
+  const all = Object.values(choices);
+  return all[hashOf(text) % all.length] as Choice;
+}
+
+export function shapeOf(house: string): BottleShape {
+  return pick<BottleShape>(SHAPES, house);
+}
+
+/** "Woody spicy" looks woody. A family that names none of the palettes always gets the same one. */
+export function paletteOf(family: string): Palette {
+  const named = Object.entries(PALETTES).find(([name]) => family.toLowerCase().includes(name));
+  return named?.[1] ?? pick<Palette>(PALETTES, family);
+}
+
+/** From 0.72 to 1, so that two perfumes of one family do not look the same. */
+export function depthOf(name: string): number {
+  return 1 - (hashOf(name) % 8) * 0.04;
+}

@@ -1,0 +1,45 @@
+const priceFormats = new Map<string, Intl.NumberFormat>();
+
+/** "$128" or "$89.50" */
+export function formatPrice(price: string, currency: string): string {
+  const digits = price.endsWith('.00') ? 0 : 2;
+  const key = `${currency}${digits}`;
+  const format =
+    priceFormats.get(key) ??
+    new Intl.NumberFormat('en', {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  priceFormats.set(key, format);
+  return format.format(Number(price));
+}
+
+/** Joins the parts that are present: "50 ml · Woody". */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatSize(sizeMl: number | null): string | null {
+  return sizeMl ? `${sizeMl} ml` : null;
+}
+
+/** "2 × 50 ml" */
+export function formatQuantity(qty: number, sizeMl: number | null): string {
+  return `${qty} × ${formatSize(sizeMl) ?? 'bottle'}`;
+}
+
+/** "Nord & Vale" gives "NV". */
+export function initialsOf(name: string): string {
+  const words = name.split(/[\s&+-]+/).filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
