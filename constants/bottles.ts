@@ -1,4 +1,6 @@
 export interface Palette {
+  /** The families that take it. */
+  suits: RegExp;
   backdrop: string;
   liquid: readonly [light: string, deep: string];
   /** Dark enough for text on the backdrop. */
@@ -6,13 +8,28 @@ export interface Palette {
 }
 
 export const PALETTES = {
-  woody: { backdrop: '#F3ECE2', liquid: ['#D9A86C', '#8A5524'], ink: '#6B4019' },
-  floral: { backdrop: '#FBEDF0', liquid: ['#F3B6C4', '#C4587A'], ink: '#8E2F50' },
-  citrus: { backdrop: '#FCF6DF', liquid: ['#F7DD7A', '#DFA21B'], ink: '#715005' },
-  fresh: { backdrop: '#E7F3F6', liquid: ['#A5D8E4', '#3E8FA8'], ink: '#1F5C6F' },
-  green: { backdrop: '#EBF4E8', liquid: ['#A9D3A0', '#4B8A55'], ink: '#2C5E35' },
-  amber: { backdrop: '#FAEBDD', liquid: ['#EFA860', '#A8451A'], ink: '#853411' },
-  powdery: { backdrop: '#EEEAF4', liquid: ['#A996CC', '#4F3C7E'], ink: '#4F3C7E' },
+  woody: { suits: /wood|leather|smok/i, backdrop: '#F3ECE2', liquid: ['#D9A86C', '#8A5524'], ink: '#6B4019' },
+  floral: { suits: /flor|fruit/i, backdrop: '#FBEDF0', liquid: ['#F3B6C4', '#C4587A'], ink: '#8E2F50' },
+  citrus: { suits: /citrus/i, backdrop: '#FCF6DF', liquid: ['#F7DD7A', '#DFA21B'], ink: '#715005' },
+  fresh: {
+    suits: /fresh|aquatic|marine/i,
+    backdrop: '#E7F3F6',
+    liquid: ['#A5D8E4', '#3E8FA8'],
+    ink: '#1F5C6F',
+  },
+  green: {
+    suits: /green|aromatic|chypre/i,
+    backdrop: '#EBF4E8',
+    liquid: ['#A9D3A0', '#4B8A55'],
+    ink: '#2C5E35',
+  },
+  amber: {
+    suits: /amber|oriental|spic|gourmand/i,
+    backdrop: '#FAEBDD',
+    liquid: ['#EFA860', '#A8451A'],
+    ink: '#853411',
+  },
+  powdery: { suits: /powder|musk/i, backdrop: '#EEEAF4', liquid: ['#A996CC', '#4F3C7E'], ink: '#4F3C7E' },
 } as const satisfies Record<string, Palette>;
 
 export const METALS = {

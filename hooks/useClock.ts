@@ -10,17 +10,17 @@ import { useUser } from '@/stores/account';
 import { type Duty, type QueuedEvent, stretchesIn, useClockBook } from '@/stores/clockBook';
 import { useIsInForeground, useIsOnline } from './useDevice';
 import { type Read, useRead } from './useRead';
-import { useStore } from './useStores';
+import { useStoreIfLoaded } from './useStores';
 
 const RETRY_EVERY = 5 * SECOND;
 
 /** The query only keeps the clock book fresh. The book holds the data, because the background check needs it too. */
 export function useDuty(): Read<Duty> {
-  const [store, staffId = ''] = [useStore(), useUser()?.id];
+  const [store, staffId = ''] = [useStoreIfLoaded(), useUser()?.id];
   const duty = useClockBook((book) => book.duty);
   const refresher = useRead({
     key: ['account', 'duty', store],
-    fetch: () => refreshDuty(staffId, store).then(() => true),
+    fetch: async () => (store ? refreshDuty(staffId, store).then(() => true) : false),
     refreshOn: ['time_entry', 'shift'],
   });
   return { ...refresher, data: duty?.staffId === staffId ? duty : undefined };

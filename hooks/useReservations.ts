@@ -12,8 +12,10 @@ import {
   type Reservation,
 } from '@heartnote/domain/contracts/reservations';
 import type { QueryKey } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { call } from '@/api/client';
 import { queryClient } from '@/services/cache/queryClient';
+import { inBackground } from '@/services/faults';
 import { useUser } from '@/stores/account';
 import { type Change, type Reaction, useChange } from './useChange';
 import { useClientId } from './useClientId';
@@ -53,6 +55,7 @@ export function useReserve(productId: string, reaction: Reaction<Reservation>): 
     const hold = await call(createReservation, { body: { id, productId, qty } });
     queryClient.setQueryData(keyOf(hold.id), hold);
     renewId();
+    inBackground(notificationAsync(NotificationFeedbackType.Success));
     return hold;
   }
   return useChange({ ...reaction, send, refreshes: ['reservation', 'request', 'catalogue'] });

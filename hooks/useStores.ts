@@ -23,7 +23,7 @@ export function useStoreIfLoaded(id?: string): Store | undefined {
   return stores?.find((store) => store.id === (id ?? ownId ?? chosenId)) ?? stores?.[0];
 }
 
-/** For use inside `NeedsStore`, which every screen after the welcome is. */
+/** For screens, which `withStore` holds back until the stores have loaded. */
 export function useStore(id?: string): Store {
   const store = useStoreIfLoaded(id);
   if (!store) throw new Error('useStore was called before the stores had loaded');

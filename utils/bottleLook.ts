@@ -14,10 +14,9 @@ export function shapeOf(house: string): BottleShape {
   return pick<BottleShape>(SHAPES, house);
 }
 
-/** "Woody spicy" looks woody. A family that names none of the palettes always gets the same one. */
+/** A family that suits none of the palettes always gets the same one. */
 export function paletteOf(family: string): Palette {
-  const named = Object.entries(PALETTES).find(([name]) => family.toLowerCase().includes(name));
-  return named?.[1] ?? pick<Palette>(PALETTES, family);
+  return Object.values(PALETTES).find(({ suits }) => suits.test(family)) ?? pick<Palette>(PALETTES, family);
 }
 
 /** From 0.72 to 1, so that two perfumes of one family do not look the same. */

@@ -28,7 +28,7 @@ export function Conversation({ messages, outgoing, onSend }: Props): ReactElemen
       <Prompt
         icon="sparkles-outline"
         title="What are you after?"
-        detail="Tell me a mood, a note or a perfume that you love."
+        detail="Name a mood, a note or a favourite perfume."
       >
         <Column align="center">
           {QUICK_PROMPTS.map((prompt) => (

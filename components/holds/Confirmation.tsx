@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,10 +18,7 @@ interface Props extends ComponentProps<typeof Details> {
 }
 
 export function Confirmation({ headline, whatNext, rows, toRecord }: Props): ReactElement {
-  useEffect(() => {
-    inBackground(notificationAsync(NotificationFeedbackType.Success));
-    inBackground(askToNotify());
-  }, []);
+  useEffect(() => inBackground(askToNotify()), []);
   return (
     <Scroll>
       <Column gap="sm" align="center" style={styles.news}>

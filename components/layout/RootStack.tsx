@@ -7,7 +7,7 @@ import { useNoticeAlerts } from '@/hooks/useNotices';
 import { inBackground } from '@/services/faults';
 import { registerForPush } from '@/services/push';
 import { useAccount, useIsManager, useIsOnTeam } from '@/stores/account';
-import { NeedsStore } from './NeedsStore';
+import { withStore } from './NeedsStore';
 
 /** What runs for as long as someone is signed in. */
 function SignedIn(): ReactElement {
@@ -27,10 +27,6 @@ function useFreshStartAfterSession(): void {
   }, [lastChange]);
 }
 
-function withStore({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return /^(index|\(auth\))/.test(route.name) ? children : <NeedsStore>{children}</NeedsStore>;
-}
-
 export function RootStack(): ReactElement {
   const userId = useAccount(({ user }) => user?.id);
   const [isOnTeam, isManager] = [useIsOnTeam(), useIsManager()];
@@ -47,7 +43,10 @@ export function RootStack(): ReactElement {
   ];
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={withStore}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={(screen) => (screen.route.name === 'index' ? screen.children : withStore(screen))}
+      >
         {screensFor.map(([allowed, names]) => (
           <Stack.Protected key={names.join()} guard={allowed}>
             {names.map((name) => (

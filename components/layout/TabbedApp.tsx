@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, size } from '@/constants/theme';
+import { withStore } from './NeedsStore';
 import { AboveTabBar } from './Page';
 
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
@@ -59,7 +60,11 @@ function Bar({ tabs, state, navigation, insets }: Props & BottomTabBarProps): Re
 export function TabbedApp({ tabs }: Props): ReactElement {
   return (
     <AboveTabBar value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <Bar {...bar} tabs={tabs} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={withStore}
+        tabBar={(bar) => <Bar {...bar} tabs={tabs} />}
+      >
         {Object.keys(tabs).map((name) => (
           <Tabs.Screen key={name} name={name} />
         ))}

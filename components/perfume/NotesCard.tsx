@@ -44,6 +44,6 @@ export function NotesCard({ scent }: { scent: Scent }): ReactElement | null {
 
 const styles = StyleSheet.create({
   tier: { width: 82 },
-  notes: { gap: 6, paddingTop: space.xs },
+  notes: { rowGap: 6, paddingTop: space.xs },
   note: { maxWidth: '100%', paddingHorizontal: space.md, paddingVertical: 5, borderRadius: radius.card },
 });

@@ -50,7 +50,7 @@ export function ChipGroup<Value extends string>({
           {label}
         </Text>
       )}
-      <Row wrap role={takesSeveral ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+      <Row wrap role={takesSeveral ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map((value) => (
           <Chip
             key={value}
@@ -76,6 +76,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   selected: { backgroundColor: colors.green, borderColor: colors.green },
-  // The chips' touch targets already keep the rows apart.
-  group: { rowGap: 0 },
 });

@@ -30,5 +30,11 @@ export function Row({
     flexWrap: wrap ? 'wrap' : undefined,
     justifyContent: spread ? 'space-between' : undefined,
   } as const;
-  return <Column {...rest} gap={gap} align={align} style={[{ flexDirection: 'row', ...flow }, style]} />;
+  return (
+    <Column
+      {...rest}
+      align={align}
+      style={[{ flexDirection: 'row', columnGap: space[gap], ...flow }, style]}
+    />
+  );
 }

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   },
   link: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.hairline },
   travelled: { backgroundColor: colors.decoration },
-  heading: { minHeight: 22, rowGap: 0 },
+  heading: { minHeight: 22 },
   spaced: { paddingBottom: space.lg },
 });

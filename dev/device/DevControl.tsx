@@ -1,6 +1,6 @@
 import { SECOND } from '@heartnote/domain/durations';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Caption, Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -10,35 +10,42 @@ import { useSimulation } from './simulation';
 
 const INSETS = initialWindowMetrics?.insets ?? { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** What a phone's system would show for a local notification. */
-function NotificationBanner(): ReactElement | null {
-  const notification = useSimulation((simulation) => simulation.notification);
-  const dismiss = (): void => void useSimulation.setState({ notification: null });
-  useEffect(() => {
-    const timer = notification && setTimeout(dismiss, 5 * SECOND);
-    return () => clearTimeout(timer ?? undefined);
-  }, [notification]);
+function dismissAll(): void {
+  useSimulation.setState({ notifications: [] });
+}
 
-  if (!notification) return null;
-  const open = (): void => {
-    dismiss();
+/** What a phone's system would show for local notifications. */
+function NotificationBanners(): ReactElement {
+  const notifications = useSimulation((simulation) => simulation.notifications);
+  useEffect(() => {
+    const timer = notifications.length > 0 ? setTimeout(dismissAll, 4 * SECOND) : undefined;
+    return () => clearTimeout(timer);
+  }, [notifications]);
+
+  function open(notification: (typeof notifications)[number]): void {
+    dismissAll();
     notificationListeners.forEach((listener) => listener(notification));
-  };
+  }
   return (
-    <Pressable
-      role="button"
-      aria-label={`Notification: ${notification.title}`}
-      onPress={open}
-      style={styles.banner}
-    >
-      <Text variant="overline" color="secondary">
-        Notification
-      </Text>
-      <Text variant="small" weight="semibold">
-        {notification.title}
-      </Text>
-      <Caption numberOfLines={1}>{notification.body}</Caption>
-    </Pressable>
+    <View style={styles.banners}>
+      {notifications.slice(-3).map((notification, index) => (
+        <Pressable
+          key={index}
+          role="button"
+          aria-label={`Notification: ${notification.title}`}
+          onPress={() => open(notification)}
+          style={styles.banner}
+        >
+          <Text variant="overline" color="secondary">
+            Notification
+          </Text>
+          <Text variant="small" weight="semibold">
+            {notification.title}
+          </Text>
+          <Caption numberOfLines={1}>{notification.body}</Caption>
+        </Pressable>
+      ))}
+    </View>
   );
 }
 
@@ -52,7 +59,7 @@ export function DevControl(): ReactElement {
           {'D\nE\nV'}
         </Text>
       </Pressable>
-      <NotificationBanner />
+      <NotificationBanners />
       {isOpen && <DevSheet onClose={() => setOpen(false)} />}
     </SafeAreaInsetsContext>
   );
@@ -69,12 +76,15 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.tag,
     backgroundColor: colors.secondary,
   },
-  banner: {
+  banners: {
     position: 'absolute',
     top: space.xs,
     right: space.xs,
     width: 382,
     maxWidth: '98%',
+    gap: space.xs,
+  },
+  banner: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.sheet,

@@ -26,8 +26,11 @@ export const notificationListeners = new Set<Parameters<Notifier['onOpened']>[0]
 const notifications: Notifier = {
   requestPermission: () => Promise.resolve(),
   pushToken: () => Promise.resolve({ platform: 'web', value: 'this-browser' }),
-  show: (title, body) => Promise.resolve(void useSimulation.setState({ notification: { title, body } })),
-  reset: () => Promise.resolve(void useSimulation.setState({ notification: null })),
+  show(title, body) {
+    useSimulation.setState((shown) => ({ notifications: [...shown.notifications, { title, body }] }));
+    return Promise.resolve();
+  },
+  reset: () => Promise.resolve(void useSimulation.setState({ notifications: [] })),
   onOpened(listener) {
     notificationListeners.add(listener);
     return () => notificationListeners.delete(listener);

@@ -11,7 +11,7 @@ export interface Simulation {
   biometrics: 'work' | 'cancelled' | 'changed';
   /** How far the server's clock has been moved on. */
   aheadMs: number;
-  notification: { title: string; body: string } | null;
+  notifications: { title: string; body: string }[];
 }
 
 export const useSimulation = create<Simulation>()(
@@ -22,12 +22,12 @@ export const useSimulation = create<Simulation>()(
       wasAskedForLocation: false,
       biometrics: 'work',
       aheadMs: 0,
-      notification: null,
+      notifications: [],
     }),
     {
       name: 'dev.simulation',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: (all) => ({ ...all, notification: null }),
+      partialize: (all) => ({ ...all, notifications: [] }),
     },
   ),
 );

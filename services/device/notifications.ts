@@ -6,11 +6,11 @@ import type { Notifier } from './ports';
 const CHANNEL = 'default';
 
 export function createNotifier(): Notifier {
-  // Without a handler, a notification raised while the app is open stays hidden.
+  // Without a handler, a notification raised while the app is open stays hidden. A push has its toast then.
   Notifications.setNotificationHandler({
-    handleNotification: () =>
+    handleNotification: ({ request: { trigger } }) =>
       Promise.resolve({
-        shouldShowBanner: true,
+        shouldShowBanner: !(trigger && 'type' in trigger && trigger.type === 'push'),
         shouldShowList: true,
         shouldPlaySound: true,
         shouldSetBadge: false,

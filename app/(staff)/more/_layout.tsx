@@ -1,12 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { withStore } from '@/components/layout/NeedsStore';
 import { useIsManager } from '@/stores/account';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function MoreStack(): ReactElement {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} screenLayout={withStore}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={useIsManager()}>
         {['requests', 'swaps', 'time-review', 'team'].map((name) => (

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { CountTabs } from '@/components/ui/CountTile';
 import { Prompt } from '@/components/ui/Prompt';
 import { SearchField } from '@/components/ui/SearchField';
+import { Caption } from '@/components/ui/Text';
 import { usePickups } from '@/hooks/useReservations';
 
 const LANE_NAMES: Record<PickupLane, string> = {
@@ -86,6 +87,11 @@ export default function Pickups(): ReactElement {
                 : inLane(lane)
             }
             keyOf={idOf}
+            header={
+              !query &&
+              lane === 'done' &&
+              inLane(lane).length > 0 && <Caption>The count is for today. Earlier days follow.</Caption>
+            }
             render={(hold) => (
               <PickupCard
                 key={hold.id}

@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { seedIfEmpty } from '../../dev/server/demo/seed';
+import { TEST_LOGINS } from '../../dev/testLogins';
+
+const LONG_NAME =
+  'Extrait de Parfum Absolu de la Nuit Éternelle sur les Jardins Suspendus, Édition Limitée Numérotée 9';
+
+async function demo(shop) {
+  await seedIfEmpty(shop.context);
+  const people = {};
+  for (const role of ['shopper', 'staff', 'manager'])
+    people[role] = await shop.signIn(undefined, TEST_LOGINS[role].phone);
+
+  const holds = await people.shopper.items('/reservations');
+  const [request] = await people.shopper.items('/stock-requests');
+  await people.shopper.post('/assistant', {
+    storeId: request.storeId,
+    text: 'Something woody for the office, no oud, under $130',
+  });
+  const ids = {
+    ...Object.fromEntries(holds.map(({ status, id }) => [status, id])),
+    product: holds.find(({ status }) => status === 'ready').productId,
+    soldOut: request.productId,
+    request: request.id,
+  };
+  return { people, ids };
+}
+
+async function empty(shop) {
+  const store = await shop.addStore();
+  return {
+    people: {
+      manager: store.manager,
+      staff: await store.addMember('Sam Okafor'),
+      shopper: await shop.signIn('Lena Park'),
+    },
+    ids: {},
+  };
+}
+
+async function awkward(shop) {
+  const scene = await demo(shop);
+  await sql`update products set name = ${LONG_NAME}, house = 'دار العطور الملكية للعود والبخور', price = 12499.5,
+    notes_heart = array(select 'Note ' || generate_series(1, 60))`.execute(shop.db);
+  await sql`update users set name = left(name || ' Wolfeschlegelsteinhausenbergerdorff ' || ${LONG_NAME}::text, 100)`.execute(
+    shop.db,
+  );
+  await sql`update stores set name = ${LONG_NAME}, catalogue_version = gen_random_uuid()`.execute(shop.db);
+  return scene;
+}
+
+function breakCalls(answer) {
+  return (page, shop) =>
+    page.route((url) => url.origin === shop.url && !/^\/(stores|dev)/.test(url.pathname), answer);
+}
+
+const failure = {
+  status: 503,
+  headers: { 'access-control-allow-origin': '*' },
+  json: { code: 'unavailable', message: 'The store cannot answer right now. Try again' },
+};
+
+/** The states in which the screens are shown. Sheets open only where `withSheets` says so. */
+export const SCENES = {
+  usual: { arrange: demo, withSheets: true },
+  empty: { arrange: empty },
+  error: {
+    arrange: demo,
+    prepare: breakCalls((route) =>
+      route.request().url().includes('/health') ? route.continue() : route.fulfill(failure),
+    ),
+  },
+  offline: { arrange: demo, prepare: breakCalls((route) => route.abort()) },
+  // A phone's text size has no equal in a browser, so each text is enlarged.
+  awkward: {
+    arrange: awkward,
+    style: '[dir=auto]:not([dir=auto] *, [aria-hidden], [role=tab] *, input, textarea) { zoom: 1.3 }',
+  },
+};

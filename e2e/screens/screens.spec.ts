@@ -1,0 +1,69 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { drawBarcode } from '../support/camera';
+import { expect, test } from '../support/journey';
+import { SCENES } from './scenes';
+import { TOUR } from './tour';
+
+// `npm run screenshots` saves every scene at every width. The tests check the two that find the most.
+const isSaving = process.env.npm_lifecycle_event === 'screenshots';
+const runs = isSaving
+  ? Object.keys(SCENES).flatMap((scene) => [320, 390, 768].map((width) => [scene, width]))
+  : [
+      ['usual', 390],
+      ['awkward', 320],
+    ];
+
+/** Text that sticks out of the window, other than in a strip that scrolls sideways. */
+function textOutsideWindow() {
+  const scrollsSideways = (node) =>
+    node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter(
+      (node) =>
+        (node.getBoundingClientRect().right > innerWidth || node.getBoundingClientRect().left < 0) &&
+        !scrollsSideways(node),
+    )
+    .map((node) => node.textContent);
+}
+
+for (const [sceneName, width] of runs) {
+  for (const [role, stops] of Object.entries(TOUR)) {
+    test(`the ${role}'s screens, ${sceneName}, ${width} wide`, async ({ rig, shop, phoneOf }) => {
+      test.slow();
+      const { arrange, prepare, withSheets, style = '' } = SCENES[sceneName];
+      const { people, ids } = await arrange(shop);
+      rig.showToCamera(await drawBarcode('Code128', 'HN'));
+      const phone = await phoneOf(people[role], '/', {
+        viewport: { width, height: { 320: 640, 390: 844, 768: 1024 }[width] },
+        deviceScaleFactor: isSaving ? 2 : 1,
+        permissions: ['camera'],
+        reducedMotion: 'reduce',
+        prepare: (page) => prepare?.(page, shop),
+      });
+      const { page } = phone;
+
+      for (const [name, path, steps] of stops) {
+        const idName = /:(\w+)/.exec(path)?.[1];
+        if ((steps && !withSheets) || (idName && !ids[idName])) continue;
+        if (path) await page.goto(path.replace(`:${idName}`, ids[idName]));
+        await page.addStyleTag({ content: `[aria-label="Dev control"] { display: none } ${style}` });
+        await page.getByRole('heading').or(page.getByRole('button')).first().waitFor();
+        await steps?.(phone, shop);
+        await page.waitForTimeout(200);
+        await expect(page.getByRole('progressbar').or(page.locator('[aria-busy=true]'))).toHaveCount(0);
+
+        if (isSaving)
+          await page.screenshot({ path: `screenshots/${sceneName}-${width}/${role}-${name}.png` });
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+        expect
+          .soft(
+            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            name,
+          )
+          .toEqual([]);
+        expect.soft(await page.evaluate(textOutsideWindow), name).toEqual([]);
+      }
+    });
+  }
+}
