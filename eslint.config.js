@@ -69,6 +69,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TESTS, rules: { 'import/no-restricted-paths': 'off' } },
+  {
+    files: TESTS,
+    rules: { 'import/no-restricted-paths': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

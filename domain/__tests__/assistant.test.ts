@@ -2,7 +2,7 @@ import { generateCatalogue } from '../../test/support/generatedCatalogue';
 import { gradeQuestions } from '../../test/support/questions';
 import { readFixture } from '../../test/support/tables';
 import { budgetIn } from '../assistant/budget';
-import { mostRelevantFirst } from '../assistant/ranking';
+import { answersTo, isRuledOut, mostRelevantFirst, shortlist } from '../assistant/ranking';
 import { wishesOf } from '../assistant/wishes';
 
 const catalogue = generateCatalogue(300);
@@ -29,6 +29,9 @@ test.each([
   ['no rose, jasmine or lily of the valley', '', 'rose, jasmine, lily of the valley'],
   ['no rose, jasmine please', 'jasmine', 'rose'],
   ['Vanilla gives me a headache. Something minty?', 'mint', 'vanilla'],
+  ['Lilies, please. My ex wore musk and I hate it', 'lily', 'musk'],
+  ["I wear iris, and can't live without it", 'iris', ''],
+  ['fig or tea, and oud definitely not', 'fig, tea', 'oud'],
   ['a musk-free floral', 'floral', 'musk'],
   ["not sure, maybe sandlewood? I can't get enough of ceder", 'sandalwood, cedar', ''],
   ['peach instead of plum', 'peach', 'plum'],
@@ -68,4 +71,12 @@ test.each([
   ['for my 40th, in 30 degree heat', undefined],
 ])('%j is a budget of %j', (text, budget) => {
   expect(budgetIn(text)).toEqual(budget);
+});
+
+test('a shortlist leads with matches, keeps some others in case of a misreading, and holds nothing ruled out', () => {
+  const wishes = hear('rose, under $200');
+  const list = shortlist(catalogue, wishes, 16);
+  const matches = list.map((perfume) => answersTo(perfume, wishes.wanted[0]));
+  expect([list.length, matches.slice(0, 12).every(Boolean), matches.at(-1)]).toEqual([16, true, false]);
+  expect(list.filter((perfume) => isRuledOut(perfume, wishes))).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { ASKS, CONDEMNS, HABITS, HARMLESS, REJECTS, REJECTS_EARLIER, TURNS } from './cues';
 import { phraseOf, type Term, type Vocabulary } from './vocabulary';
 
 /** `background` is what the shopper says of their habits, as against what they ask for. */
@@ -8,54 +9,18 @@ export interface Mention {
   stance: Stance;
 }
 
-function anyOf(phrases: string): string {
-  return `\\b(?:${phrases.trim().split(/,\s+/).join('|')})\\b`;
-}
-
-// These patterns read a sentence's outline, in which each known term is replaced by "#".
-const TERM = '#';
-
-const REJECTS = anyOf(`
-  no, not, non, nothing, none, never, without, neither, nor, minus, except, exclud\\w+, sans, zero, less, hold the,
-  (?:do|does|did|is|are|ca|wo|would|should|must)nt, cannot, hates?, hated, dislikes?, detests?, loathes?, despises?,
-  avoid\\w*, skip\\w*, ditch, drop, lose the, lacks?, bans?, banned, leav\\w+ out, rule out, steer clear, away from, free of,
-  free from, allerg\\w+ to, sensitive to, (?:sick|tired|bored|enough) of, fed up, done with, gone off, complain\\w*,
-  (?:any|every)thing but, (?:other|rather) than, instead of, (?:apart|aside|different|change|break) from, besides, too`);
-
-const ASKS = anyOf(`
-  but, though, however, yet, so, just, only, instead, maybe, preferably, ideally, (?:some|any)thing, show, give, find, need,
-  prefers?, looking for, after, how about, what, wat, which, got, recommend, suggest, do (?:you|u), more, lots of, plenty of,
-  loves?, adores?, likes?, wants?, enjoys?, into, with, has, have, fan of, rather`);
-
-/** Even straight after a rejection, these begin a new thought. */
-const TURNS = /^(but|though|however|yet|instead|do you|do u|how about)$/;
-
-const HARMLESS = anyOf(`
-  not (?:sure|fussy|picky|only|just), no (?:idea|clue|budget|limit|matter), dont (?:know|mind|care), why not, wouldnt mind,
-  (?:cant|cannot|never) (?:get enough of|get enough|resist|find|decide|live without|go wrong), never (?:tried|worn|had),
-  (?:no|not|nothing) (?:more than|over|above)(?= \\d), less than, or less, (?:not|nothing) (?:too )?(?:expensive|pricey|fancy)`);
-
-const HABITS = anyOf(
-  'normally, usually, typically, used to, been wearing, already (?:have|has|own|owns|got)',
-);
-
-const CUES = new RegExp(`(${HARMLESS})|(${REJECTS})|(${HABITS})|(${TERM})|${ASKS}|,`, 'g');
-
-const LIST = `${TERM}(?:(?: ,| and| or| the)+ ${TERM}| ${TERM})*`;
-const SCENT_NOUN = '(?: (?:scents?|perfumes?|fragrances?|ones|notes?|stuff|things|smells?))?';
-const REJECTED_AFTERWARDS = new RegExp(
-  `${TERM} free\\b(?! of| from)|${LIST}${SCENT_NOUN} (?:(?:is|are|both|all|really|just|always|definitely|a|big|hard|way|far) )*` +
-    anyOf(`
-      out(?! of| there), off limits, off the table, no go, no no, no(?= ,|$), deal ?breakers?, banned, allerg(?:y|ies), too much,
-      not (?:for|my|her|his|an option|welcome|allowed), (?:is|are)nt (?:for|my|her|his), awful, horrible, gross,
-      (?:gives?|makes?) (?:\\w+ ){1,3}(?:headaches?|migraines?|sneeze|sick|ill|nauseous|queasy|itch|gag),
-      (?:bothers?|triggers?|irritates?), (?:doesnt|dont|does not) (?:work|suit|agree)`),
+// These read a sentence's shape: its words, with "#" for each known term and "," between clauses.
+const CUES = new RegExp(`(${HARMLESS})|(${REJECTS})|(${HABITS})|(#)|${ASKS}|,`, 'g');
+const NEW_SUBJECT = `(?:${TURNS}|${REJECTS}|\\b(?:that|which|for|and|or|because|as|since|when|if|to)\\b)`;
+const CONDEMNED_LIST = new RegExp(
+  `# free\\b(?! of| from)|#(?:(?: ,| and| or)?(?: the)? #)*(?: (?!${NEW_SUBJECT})\\w+){0,4}? ${CONDEMNS}`,
   'g',
 );
-/** After a comma, a list goes on only if nothing but terms follow. */
-const LIST_GOES_ON = new RegExp(
-  `^(?: (?:and|or|nor|any|either))* ${TERM}(?: ,? ?${TERM})*(?: ,)? (?:and|or|nor) ${TERM}|^ (?:or|nor|and) ${TERM}(?: ,|$)|^ ${TERM} , ${TERM}`,
-);
+/** After a comma, a list goes on only if more of a list follows. */
+const LIST_GOES_ON =
+  /^(?: (?:and|or|nor|any|either))* #(?: ,? ?#)*(?: ,)? (?:and|or|nor) #|^ (?:or|nor|and) #(?: ,|$)|^ # , #/;
+const LOOKS_BACK = new RegExp(`${REJECTS_EARLIER}|^${CONDEMNS}(?: thanks)?$`);
+const [IS_TURN, HAS_HARMLESS] = [new RegExp(TURNS), new RegExp(HARMLESS)];
 
 function outline(sentence: string, vocabulary: Vocabulary): { shape: string; terms: Term[] } {
   const terms: Term[] = [];
@@ -65,7 +30,7 @@ function outline(sentence: string, vocabulary: Vocabulary): { shape: string; ter
       const match = vocabulary.termAtStartOf(words.slice(at));
       if (!match) continue;
       terms.push(match.term);
-      words.splice(at, match.length, TERM);
+      words.splice(at, match.length, '#');
     }
     return words.join(' ');
   });
@@ -76,25 +41,25 @@ function outline(sentence: string, vocabulary: Vocabulary): { shape: string; ter
 function beginsNewThought(shape: string, index: number, cue: string, awaitsObject: boolean): boolean {
   if (cue === ',') return !LIST_GOES_ON.test(shape.slice(index + 1));
   const followsOr = /\bn?or $/.test(shape.slice(0, index));
-  return TURNS.test(cue) || !(awaitsObject || followsOr);
+  return IS_TURN.test(cue) || !(awaitsObject || followsOr);
 }
 
-function stancesIn(shape: string, terms: Term[]): Stance[] {
-  const rejectedSpans = [...shape.matchAll(REJECTED_AFTERWARDS)].map(({ index, 0: text }) => [
-    index,
-    index + text.length,
-  ]);
-  const stances: Stance[] = [];
+function mentionsOf(shape: string, terms: Term[]): Mention[] {
+  const condemned = [...shape.matchAll(CONDEMNED_LIST)];
+  const mentions: Mention[] = [];
   let stance = 'wanted' as Stance;
   // In "don't want anything with oud", the asking words belong to the rejection, which has no object yet.
   let awaitsObject = false;
 
-  for (const { 0: cue, 1: harmless, 2: rejects, 3: habit, 4: term, index } of shape.matchAll(CUES)) {
+  for (const { 0: cue, 1: harmless, 2: rejects, 3: habit, 4: isTerm, index } of shape.matchAll(CUES)) {
+    const term = isTerm && terms[mentions.length];
     if (harmless) continue;
     if (term) {
-      const isRejected = rejectedSpans.some(([start = 0, end = 0]) => index >= start && index < end);
-      if (!terms[stances.length]?.suits) awaitsObject = false;
-      stances.push(isRejected ? 'unwanted' : stance);
+      const isCondemned = condemned.some(
+        (list) => index >= list.index && index < list.index + list[0].length,
+      );
+      if (!term.suits) awaitsObject = false;
+      mentions.push({ term, stance: isCondemned ? 'unwanted' : stance });
     } else if (rejects || habit) {
       stance = rejects || (awaitsObject && stance === 'unwanted') ? 'unwanted' : 'background';
       awaitsObject = true;
@@ -105,18 +70,29 @@ function stancesIn(shape: string, terms: Term[]): Stance[] {
       awaitsObject = true;
     }
   }
-  return stances;
+  return mentions;
 }
 
 /** The notes, families and perfumes in a message, each with how the shopper feels about it. */
 export function mentionsIn(message: string, vocabulary: Vocabulary): Mention[] {
-  return message
+  const sentences = message
     .replace(/\bw\/o\b/gi, 'without')
     .replace(/\b(no)\.(?= ?\d)/gi, '$1 ')
-    .split(/[.!?;\n]+/)
-    .flatMap((sentence) => {
-      const { shape, terms } = outline(sentence, vocabulary);
-      const stances = stancesIn(shape, terms);
-      return terms.map((term, index) => ({ term, stance: stances[index] ?? 'wanted' }));
-    });
+    .split(/[.!?;\n]+/);
+  const mentions: Mention[] = [];
+  for (const sentence of sentences) {
+    const { shape, terms } = outline(sentence, vocabulary);
+    mentions.push(...mentionsOf(shape, terms));
+
+    // "It" stands for the last term before its own clause, except in "I tried musk and hate it".
+    const lookingBack = HAS_HARMLESS.test(shape) ? null : LOOKS_BACK.exec(shape);
+    if (!lookingBack) continue;
+    const ownClause = shape
+      .slice(0, lookingBack.index)
+      .split(/,|\b(?:and|but|so)\b/)
+      .at(-1);
+    const meant = mentions.at(-`${ownClause}${shape.slice(lookingBack.index)}`.split('#').length);
+    if (meant) meant.stance = 'unwanted';
+  }
+  return mentions;
 }

@@ -92,3 +92,16 @@ export function mostRelevantFirst(perfumes: readonly Perfume[], wishes: Wishes):
     .sort((a, b) => b.relevance - a.relevance)
     .map(({ perfume }) => perfume);
 }
+
+/**
+ * The most relevant products, and then a spread of the others.
+ * A model reads a message better than these rules do, and needs something to offer where they have misread it.
+ */
+export function shortlist(perfumes: readonly Perfume[], wishes: Wishes, size: number): Perfume[] {
+  const ranked = mostRelevantFirst(perfumes, wishes);
+  if (ranked.length <= size) return ranked;
+  const spreadSize = Math.floor(size / 4);
+  const others = ranked.splice(size - spreadSize).filter((perfume) => !isRuledOut(perfume, wishes));
+  const step = Math.max(Math.floor(others.length / spreadSize), 1);
+  return ranked.concat(others.filter((_perfume, index) => index % step === 0).slice(0, spreadSize));
+}

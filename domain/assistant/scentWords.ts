@@ -92,13 +92,15 @@ export const MOODS: Record<string, string> = {
 export const LOOK_ALIKES = `
   close closer closet clone clever glove greet greed peace reach teach beach money phone lather weather letter
   feather space spite spine spike slice would words woman flesh floor lower slower power cheery violent finger
-  linger singer paper range grasp gross basic music apply ample lives lines limit smile tonal clear clearer
+  linger singer paper range grasp gross basic music apply ample lives lines limit smile tonal clear clearer cleaner
   sweat sweater sheet tweet swept flown ember lemme rosie seat forget worry sorry merry berth
   hungry handy sandy crisis resign candle desert earth honest woken moody goody tender almost`;
 
 /** Well-known perfumes that shoppers compare with: the family, then the notes that define them. */
 export const KNOWN_PERFUMES: Record<string, string> = {
   'acqua di gio': 'aquatic: sea salt, bergamot, lime',
+  alien: 'floral: jasmine, amber, cashmeran',
+  angel: 'gourmand: patchouli, caramel, vanilla',
   'angels share': 'gourmand: cognac, cinnamon, praline',
   aventus: 'fruity: pineapple, birch, blackcurrant',
   'baccarat rouge': 'amber: saffron, amberwood, ambergris',

@@ -18,7 +18,7 @@ export interface Term {
 
 const LONGEST_PHRASE = 6;
 const SHORTEST_MISSPELLING = 5;
-const ENDINGS = /(s|es|y|ey|ish|ic|er|ier|ness)$/;
+const ENDINGS = /(s|es|ies|y|ey|ish|ic|er|ier|ness)$/;
 const EVERYDAY_WORDS = new Set(wordsOf(LOOK_ALIKES));
 
 /** The form in which names are compared here: "Terre d'Hermès" is "terre dhermes". */

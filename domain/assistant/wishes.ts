@@ -31,12 +31,13 @@ const NO_WISHES: Wishes = {
 
 const STARTS_AFRESH =
   /\b(forget (that|it|those|all|everything)|never ?mind|scrap that|scratch that|start (over|again))\b/i;
-const ADDS_ON = /^\W*(and|also|plus|with|but|any with|which of)\b|\b(as well|too|also)\W*$/i;
+const ADDS_ON = /^\W*(and|also|plus|with|but|(any|one|ones) with|which of)\b|\b(as well|too|also)\W*$/i;
 const WANTS_CHEAPER =
   /\b(cheaper|less expensive|more affordable|lower price|too (expensive|pricey|dear)|costs? less)\b/i;
 const WANTS_OTHERS = /\b(else|others?|another|more options|different)\b/i;
 const COMPARES =
   /\b(like(?!\W*$)|similar|close|lines|alternative|dupe|reminds?|instead|replace\w*|version|vibes?|same)\b/i;
+const WANTS_THE_SAME = /\b(similar|same|close to)\b/i;
 const WANTS_A_CHANGE = /\b(something (completely |totally )?(different|new)|a change)\b/i;
 
 function isScent({ suits, notes, families }: Term): boolean {
@@ -46,15 +47,15 @@ function isScent({ suits, notes, families }: Term): boolean {
 function hear(earlier: Wishes, text: string, shown: Perfume[], catalogue: readonly Perfume[]): Wishes {
   const before = STARTS_AFRESH.test(text) ? NO_WISHES : earlier;
   const mentions = mentionsIn(text, vocabularyOf(catalogue));
-  const isLeftBehind = (term: Term): boolean =>
-    WANTS_A_CHANGE.test(text) && Boolean(term.perfume ?? term.house);
+  const wantsAChange = WANTS_A_CHANGE.test(text) && !WANTS_THE_SAME.test(text);
+  const isLeftBehind = (term: Term): boolean => wantsAChange && Boolean(term.perfume ?? term.house);
   const unwanted = mentions
     .filter((it) => it.stance === 'unwanted' || isLeftBehind(it.term))
     .map((it) => it.term);
   const withStance = (stance: string): Term[] =>
     mentions.filter((it) => it.stance === stance && !unwanted.includes(it.term)).map((it) => it.term);
   // Habits are a guide only when nothing else is asked for.
-  const asksOutright = withStance('wanted').some(isScent) || WANTS_A_CHANGE.test(text);
+  const asksOutright = withStance('wanted').some(isScent) || wantsAChange;
   const wanted = asksOutright ? withStance('wanted') : [...withStance('wanted'), ...withStance('background')];
 
   const cheapestShown = Math.min(...shown.map(({ price }) => Number(price)));

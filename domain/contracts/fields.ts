@@ -11,7 +11,9 @@ export const clientId = id.optional();
 
 const PLAUSIBLE_YEAR = /^2\d{3}-/;
 
-export const instant = z.iso
+export const instant = z.iso.datetime();
+
+export const givenInstant = z.iso
   .datetime({ offset: true, error: 'Must be an ISO 8601 time with a zone' })
   .regex(PLAUSIBLE_YEAR, 'The year is out of range');
 
@@ -25,11 +27,13 @@ export const storeMoment = z.union(
   'Must be an ISO 8601 time',
 );
 
+const HALF_AN_EMOJI = /[\ud800-\udfff]/gu;
+
 /** Trimmed text that may be empty. PostgreSQL cannot store the NUL character. */
 export function optionalText(max: number): z.ZodString {
   return z
     .string('Must be text')
-    .overwrite((value) => value.normalize().replace(/\r\n?/g, '\n').trim())
+    .overwrite((value) => value.normalize().replace(HALF_AN_EMOJI, '').replace(/\r\n?/g, '\n').trim())
     .max(max, `Use at most ${max.toLocaleString('en-US')} characters`)
     .refine((value) => !value.includes('\0'), 'Contains a character that cannot be saved');
 }

@@ -2,7 +2,19 @@ import { z } from 'zod';
 import { CLOCK_EVENT_TYPES } from '../clock';
 import { TIME_FLAGS, type TimeFlag } from '../timeReview';
 import { endpoint } from './endpoint';
-import { byId, clientId, cursor, day, id, instant, listOf, pageOf, storeMoment, text } from './fields';
+import {
+  byId,
+  clientId,
+  cursor,
+  day,
+  givenInstant,
+  id,
+  instant,
+  listOf,
+  pageOf,
+  storeMoment,
+  text,
+} from './fields';
 import { shift } from './shifts';
 
 const decision = z.enum(['accepted', 'corrected', 'dismissed']);
@@ -40,11 +52,11 @@ export const recordClockEvent = endpoint({
   body: z.object({
     id: clientId,
     type: z.enum(CLOCK_EVENT_TYPES),
-    at: instant,
+    at: givenInstant,
     lat: lat.nullish(),
     lng: lng.nullish(),
     accuracyM: accuracyM.nullish(),
-    secondCheck: z.object({ at: instant, lat, lng, accuracyM }).optional(),
+    secondCheck: z.object({ at: givenInstant, lat, lng, accuracyM }).optional(),
     /** Nobody is waiting for the answer, so a refused event is kept for review. */
     queued: z.boolean().optional(),
     /** The device will not run the background check. */

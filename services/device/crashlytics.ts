@@ -1,18 +1,19 @@
+import type * as Firebase from '@react-native-firebase/crashlytics';
 import { anonymised } from '../faults';
 import type { CrashReporter } from './ports';
 
-async function connect(): Promise<(error: Error) => void> {
-  // Loading the package throws in a build that has no Firebase.
-  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
-  const crashlytics = getCrashlytics();
+/** Gives nothing in a build without Firebase. */
+export function startCrashlytics(): CrashReporter | undefined {
+  try {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- in such a build, loading it throws
+    const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics') as typeof Firebase;
+    const crashlytics = getCrashlytics();
 
-  // Crashlytics has just installed its own handler, which would send an uncaught error's message as it is.
-  const handleUncaught = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) => handleUncaught(anonymised(error), isFatal));
-  return (error) => recordError(crashlytics, error);
-}
-
-export function startCrashlytics(): CrashReporter {
-  const recorder = connect().catch(() => undefined);
-  return { report: (error) => void recorder.then((record) => record?.(error)).catch(() => undefined) };
+    // Crashlytics has just installed its own handler, which would send an uncaught error's message as it is.
+    const handleUncaught = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => handleUncaught(anonymised(error), isFatal));
+    return { report: (error) => recordError(crashlytics, error) };
+  } catch {
+    return undefined;
+  }
 }

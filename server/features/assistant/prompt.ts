@@ -1,5 +1,5 @@
 import { ASSISTANT } from '@heartnote/domain/assistant/limits';
-import { answersTo, mostRelevantFirst } from '@heartnote/domain/assistant/ranking';
+import { answersTo, shortlist } from '@heartnote/domain/assistant/ranking';
 import { type Turn, wishesOf } from '@heartnote/domain/assistant/wishes';
 import type { Perfume } from '@heartnote/domain/contracts/catalogue';
 import { text } from '@heartnote/domain/contracts/fields';
@@ -66,12 +66,11 @@ export function promptFor(
   const named = wishes.wanted.filter((term) => term.perfume);
   const briefing: StoreBriefing = {
     store: { name: store.name, address: store.address, hours: store.hours, currency: store.currency },
-    inStock: mostRelevantFirst(
+    inStock: shortlist(
       catalogue.filter(({ id }) => availableIds.has(id)),
       wishes,
-    )
-      .slice(0, budget)
-      .map((perfume, rank) => ({ id: perfume.id, ...briefOn(perfume, rank) })),
+      budget,
+    ).map((perfume, rank) => ({ id: perfume.id, ...briefOn(perfume, rank) })),
     soldOut: catalogue
       .filter((perfume) => !availableIds.has(perfume.id) && named.some((term) => answersTo(perfume, term)))
       .slice(0, PRODUCTS_DESCRIBED)
