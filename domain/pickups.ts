@@ -6,7 +6,7 @@ export const PICKUP_CODE_ALPHABET = '34679ACDEFGHJKMNPRTWXY';
 export const PICKUP_CODE_LENGTH = 6;
 
 export function spacedPickupCode(code: string): string {
-  return `${code.slice(0, 3)} ${code.slice(3)}`;
+  return `${code.slice(0, 3)}\u00a0${code.slice(3)}`;
 }
 
 export const PICKUP_LANES = ['prepare', 'ready', 'putBack', 'done'] as const;

@@ -12,7 +12,7 @@ import { ReserveBar } from '@/components/shop/ReserveBar';
 import { SimilarPerfumes } from '@/components/shop/SimilarPerfumes';
 import { WhereToGetIt } from '@/components/shop/WhereToGetIt';
 import { IconButton } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Stack';
+import { WithAside } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLastUpdated, usePerfume } from '@/hooks/useShelf';
@@ -48,21 +48,24 @@ export default function PerfumeDetail(): ReactElement {
             </View>
             <Scroll source={read}>
               <PerfumeArt perfume={product} height={262} style={styles.art} />
-              <Row gap="md" align="flex-end">
-                <Column grow>
-                  <PerfumeName
-                    prominent
-                    perfume={product}
-                    detail={dotted(formatSize(product.sizeMl), product.family)}
-                  />
-                </Column>
-                <Column align="flex-end" gap="xs">
-                  <Text variant="title" color="green">
-                    {formatPrice(product.price, currency)}
-                  </Text>
-                  {!product.archived && <AvailabilityCapsule withCount available={product.available} />}
-                </Column>
-              </Row>
+              <WithAside
+                least={160}
+                align="flex-end"
+                aside={
+                  <>
+                    <Text variant="title" color="green">
+                      {formatPrice(product.price, currency)}
+                    </Text>
+                    {!product.archived && <AvailabilityCapsule withCount available={product.available} />}
+                  </>
+                }
+              >
+                <PerfumeName
+                  prominent
+                  perfume={product}
+                  detail={dotted(formatSize(product.sizeMl), product.family)}
+                />
+              </WithAside>
               {product.description !== '' && (
                 <Text variant="small" color="secondary">
                   {product.description}

@@ -73,11 +73,11 @@ export function ClockButtons({ state }: { state: ClockState }): ReactElement {
         />
       )}
       {setback && <Callout tone="danger" title={setback.message} detail={setback.advice} />}
-      <Row>
+      <Row align="stretch">
         {button('clock_in', 'Clock in')}
         {button('clock_out', 'Clock out')}
       </Row>
-      <Row>
+      <Row align="stretch">
         {button('break_start', 'Start break', 'tinted')}
         {button('break_end', 'End break')}
       </Row>

@@ -1,9 +1,11 @@
 import type { PerfumeLabel } from '@heartnote/domain/contracts/catalogue';
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row, WithAside } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { PerfumeArt } from './PerfumeArt';
+
+const LONG_NAME = 40;
 
 interface NameProps {
   perfume: PerfumeLabel;
@@ -19,7 +21,7 @@ export function PerfumeName({ perfume, detail, prominent }: NameProps): ReactEle
         {perfume.house}
       </Text>
       {prominent ? (
-        <Text variant="title" role="heading">
+        <Text variant={perfume.name.length > LONG_NAME ? 'heading' : 'title'} weight="bold" role="heading">
           {perfume.name}
         </Text>
       ) : (
@@ -38,14 +40,9 @@ export function PerfumeLine({ children, ...name }: NameProps & { children?: Reac
   return (
     <Row gap="md">
       <PerfumeArt perfume={name.perfume} height={side} style={{ width: side, borderRadius: radius.small }} />
-      <Column grow>
+      <WithAside least={88} aside={children}>
         <PerfumeName {...name} />
-      </Column>
-      {children ? (
-        <Column align="flex-end" gap="xs">
-          {children}
-        </Column>
-      ) : null}
+      </WithAside>
     </Row>
   );
 }

@@ -59,7 +59,7 @@ export function PickupCard({ hold, onHandOver, onMore }: Props): ReactElement {
     <Card label={`${customerOf(hold)}, ${hold.product.name}`}>
       <Row>
         <Text variant="strong" grow>
-          {customerOf(hold)} <Caption>{`· ${spacedPickupCode(hold.code)}`.replaceAll(' ', '\u00a0')}</Caption>
+          {customerOf(hold)} <Caption>· {spacedPickupCode(hold.code)}</Caption>
         </Text>
         <Capsule {...statusOf(hold, now)} />
       </Row>

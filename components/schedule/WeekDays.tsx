@@ -4,7 +4,7 @@ import { formatLongDay, namesOf } from '@heartnote/domain/timeText';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row, WithAside } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { useStore } from '@/hooks/useStores';
@@ -60,17 +60,14 @@ export function ShiftCard({
 }): ReactElement {
   return (
     <Card onPress={onPress} style={styles.shift}>
-      <Row wrap spread style={styles.line}>
-        <Column style={styles.words}>
-          <Text variant="strong" numberOfLines={1}>
-            {title}
-          </Text>
-          <Caption variant="tiny" numberOfLines={1}>
-            {detail}
-          </Caption>
-        </Column>
-        {children}
-      </Row>
+      <WithAside least={110} aside={children}>
+        <Text variant="strong" numberOfLines={1}>
+          {title}
+        </Text>
+        <Caption variant="tiny" numberOfLines={1}>
+          {detail}
+        </Caption>
+      </WithAside>
     </Card>
   );
 }
@@ -86,6 +83,4 @@ const styles = StyleSheet.create({
   today: { backgroundColor: colors.green },
   content: { minHeight: 54, justifyContent: 'center' },
   shift: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  line: { rowGap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

@@ -9,7 +9,7 @@ import { Divider } from '@/components/ui/Card';
 import { FoldingCard } from '@/components/ui/FoldingCard';
 import { Icon } from '@/components/ui/Icon';
 import { Initials } from '@/components/ui/Initials';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row, WithAside } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useStore } from '@/hooks/useStores';
@@ -71,17 +71,21 @@ export function TimesheetCard({
   const heading = (
     <>
       <Initials name={staffName} />
-      <Column grow>
+      <WithAside
+        least={90}
+        aside={
+          <Text variant="strong" weight="bold" color="green">
+            {formatDuration(workedMs)}
+          </Text>
+        }
+      >
         <Text variant="strong" numberOfLines={2}>
           {staffName}
         </Text>
         <Caption color={toReview > 0 ? 'caution' : 'secondary'}>
           {dotted(counted(days.length, 'day'), toReview > 0 && `${toReview} to review`)}
         </Caption>
-      </Column>
-      <Text variant="strong" weight="bold" color="green">
-        {formatDuration(workedMs)}
-      </Text>
+      </WithAside>
     </>
   );
   return (

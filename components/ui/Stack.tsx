@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { type FlexAlignType, View, type ViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { type FlexAlignType, StyleSheet, View, type ViewProps } from 'react-native';
 import { type Space, space } from '@/constants/theme';
 
 interface Props extends ViewProps {
@@ -38,3 +38,26 @@ export function Row({
     />
   );
 }
+
+/** The aside moves under the content when large text or a narrow phone would leave the content less than `least`. */
+export function WithAside({
+  least,
+  aside,
+  align,
+  children,
+}: Pick<Props, 'align' | 'children'> & { least: number; aside: ReactNode }): ReactElement {
+  return (
+    <Row wrap align={align} style={styles.line}>
+      <Column style={[styles.line, { flexBasis: least }]}>{children}</Column>
+      {aside ? (
+        <Column gap="xs" align="flex-end">
+          {aside}
+        </Column>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 1, flexShrink: 1 },
+});

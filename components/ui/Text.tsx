@@ -48,7 +48,7 @@ export function Caption(props: Props): ReactElement {
 const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, textAlign: 'left' },
+  base: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   grow: { flex: 1 },

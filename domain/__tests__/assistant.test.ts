@@ -23,6 +23,11 @@ test.each([1, 2, 3])("on generated catalogue %d, the top five meet each question
   expect(grades.filter(({ met }) => !met)).toEqual([]);
 });
 
+test('the same holds for at least 95% of a wider set of questions', () => {
+  const grades = gradeQuestions(readFixture('more-questions.jsonl'), 4);
+  expect(grades.filter(({ met }) => met).length / grades.length).toBeGreaterThanOrEqual(0.95);
+});
+
 test.each([
   ['woody, no oud', 'woody', 'oud'],
   ["I don't want anything with oud or leather, but I love roses", 'rose', 'oud, leather'],

@@ -22,14 +22,14 @@ const NEGATED = "(?:no|not|nothing|never|without|\\w+n'?t)\\b[^.,;!?\\d]{0,30}?"
 const ABOVE =
   '(?:over|above|more than|past|beyond|exceed|pricier than|dearer than|more expensive than|higher than)';
 const BELOW =
-  '(?:under|below|less than|lower than|cheaper than|up to|upto|at most|within|sub|max|maximum|limit|cap|capped|ceiling|budget|afford|spend|get for|stretch to|go to|around|roughly)';
+  '(?:under|below|less than|lower than|cheaper than|up to|upto|at most|within|sub|max|maximum|limit|cap|capped|ceiling|budget|afford|spend|get for|(?:can|only) do|south of|stretch to|go to|around|roughly)';
 
 const RANGE = new RegExp(`(?:between ${AMOUNT} and ${AMOUNT})|(?:${AMOUNT} ?(?:-|–|to) ?${AMOUNT})`);
 const AT_LEAST = new RegExp(`\\b(?:${ABOVE}|at least|minimum|upwards of) ${AMOUNT}`);
 const AT_MOST = [
   `\\b${NEGATED}${ABOVE} ${AMOUNT}`,
   `(?:\\b${BELOW}\\b|<)(?:(?!${ABOVE}|at least)[^.!?\\d]){0,16}?${AMOUNT}`,
-  `${AMOUNT},? (?:is (?:my|the) )?(?:max|maximum|tops|limit|ceiling|cap|budget|at (?:the )?(?:very )?most|to spend|or less|or under|or below|and under)\\b`,
+  `${AMOUNT},? (?:is (?:my|the) )?(?:max|maximum|tops|limit|ceiling|cap|budget|at (?:the )?(?:very )?most|to spend|total|is as (?:high|far|much)|or less|or under|or below|and under)\\b`,
 ].map((pattern) => new RegExp(pattern));
 const ANY_SUM = new RegExp(`(?:${MONEY}) ?(\\d+(?:\\.\\d+)?)|(\\d+(?:\\.\\d+)?) ?(?:${MONEY})`);
 

@@ -7,7 +7,7 @@ function anyOf(phrases: string): string {
 export const REJECTS = anyOf(`
   no, not, non, nothing, none, never, without, neither, nor, minus, except, exclud\\w+, sans, zero, less, hold the,
   (?:do|does|did|is|are|ca|wo|would|should|must)nt, cannot, hates?, hated, dislik\\w+, detests?, loathes?, despises?,
-  avoid\\w*, skip\\w*, ditch, drop, scrap, scratch, forget, remove, lose the, lacks?, bans?, banned, spare me, pass on,
+  avoid\\w*, skip\\w*, ditch, drop, scrap, scratch, forget, remove, lose the, lacks?, bans?, banned, spare me, deal ?breakers? (?:is|are), pass on,
   (?:leav\\w+|rule|take|cut|filter) out, steer\\w* clear, away from, free (?:of|from), (?:allerg\\w+|sensitive|reacts?) to,
   (?:sick|tired|bored|enough) of, fed up, done with, gone off, so over, complain\\w*, returned, regret\\w*, too,
   (?:any|every)thing but, (?:other|rather) than, instead of, (?:apart|aside|different|change|break|move on) from, besides`);
@@ -33,7 +33,7 @@ export const TURNS = anyOf('but, though, however, yet, instead, do you, do u, ho
 /** Looks like a rejection, and is none. */
 export const HARMLESS = anyOf(`
   not (?:sure|fussy|picky|only|just), no (?:idea|clue|budget|limit|matter), dont (?:know|mind|care|suppose), why not,
-  wouldnt (?:mind|say no), nothing beats, never (?:tried|worn|had|owned), less than, or less,
+  wouldnt (?:mind|say no), nothing beats, (?:not|never) (?:get )?(?:tired|sick|bored) of, never (?:tried|worn|had|owned), less than, or less,
   (?:cant|cannot|never) (?:get enough of|get enough|resist|stop|beat|find|decide|live without|go wrong),
   (?:no|not|nothing) (?:more than|over|above)(?= \\d), (?:not|nothing) (?:too )?(?:expensive|pricey|fancy)`);
 
@@ -43,5 +43,8 @@ export const HABITS = anyOf(
 
 /** Turns down something named earlier: "can't stand it", "leave that out". */
 export const REJECTS_EARLIER = anyOf(`
-  ${REJECTS}(?: (?:like|want|stand|bear|wear|do|take|of|to))? (?:it|that|them|those|both|the stuff)(?= ,| please| again| at all| so| but| and|$),
-  (?:leave|rule|take) (?:it|that|them|those) out`);
+  ${REJECTS}(?: (?:like|want|stand|bear|wear|do|take|of|to|bother with))? (?:it|that|them|those|both|the stuff)(?= ,| please| again| at all| so| but| and|$),
+  (?:leave|rule|take) (?:it|that|them|those) out, (?:that (?:doesnt|dont|hasnt|isnt)|without)$, (?:its|theyre) (?:just )?not (?:for )?me`);
+
+/** Takes back a rejection: "others hate it, but I love it". */
+export const WANTS_EARLIER = anyOf('i (?:really )?(?:love|adore|like) (?:it|them)$');

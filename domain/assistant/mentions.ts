@@ -1,4 +1,4 @@
-import { ASKS, CONDEMNS, HABITS, HARMLESS, REJECTS, REJECTS_EARLIER, TURNS } from './cues';
+import { ASKS, CONDEMNS, HABITS, HARMLESS, REJECTS, REJECTS_EARLIER, TURNS, WANTS_EARLIER } from './cues';
 import { phraseOf, type Term, type Vocabulary } from './vocabulary';
 
 /** `background` is what the shopper says of their habits, as against what they ask for. */
@@ -19,7 +19,7 @@ const CONDEMNED_LIST = new RegExp(
 /** After a comma, a list goes on only if more of a list follows. */
 const LIST_GOES_ON =
   /^(?: (?:and|or|nor|any|either))* #(?: ,? ?#)*(?: ,)? (?:and|or|nor) #|^ (?:or|nor|and) #(?: ,|$)|^ # , #/;
-const LOOKS_BACK = new RegExp(`${REJECTS_EARLIER}|^${CONDEMNS}(?: thanks)?$`);
+const LOOKS_BACK = new RegExp(`(${WANTS_EARLIER})|${REJECTS_EARLIER}|^${CONDEMNS}(?: thanks)?$`);
 const [IS_TURN, HAS_HARMLESS] = [new RegExp(TURNS), new RegExp(HARMLESS)];
 
 function outline(sentence: string, vocabulary: Vocabulary): { shape: string; terms: Term[] } {
@@ -92,7 +92,7 @@ export function mentionsIn(message: string, vocabulary: Vocabulary): Mention[] {
       .split(/,|\b(?:and|but|so)\b/)
       .at(-1);
     const meant = mentions.at(-`${ownClause}${shape.slice(lookingBack.index)}`.split('#').length);
-    if (meant) meant.stance = 'unwanted';
+    if (meant) meant.stance = lookingBack[1] ? 'wanted' : 'unwanted';
   }
   return mentions;
 }

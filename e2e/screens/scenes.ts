@@ -49,9 +49,15 @@ async function awkward(shop) {
   return scene;
 }
 
-function breakCalls(answer) {
-  return (page, shop) =>
-    page.route((url) => url.origin === shop.url && !/^\/(stores|dev)/.test(url.pathname), answer);
+function failCalls(page, shop) {
+  const isForData = ({ origin, pathname }) => origin === shop.url && !/^\/(stores|health|dev)/.test(pathname);
+  return page.route(isForData, (route) => route.fulfill(failure));
+}
+
+async function goOffline(page, shop) {
+  await page.waitForFunction(() => localStorage['heartnote.cache.public']);
+  await page.waitForTimeout(1500);
+  await page.route(`${shop.url}/**`, (route) => route.abort());
 }
 
 const failure = {
@@ -66,11 +72,9 @@ export const SCENES = {
   empty: { arrange: empty },
   error: {
     arrange: demo,
-    prepare: breakCalls((route) =>
-      route.request().url().includes('/health') ? route.continue() : route.fulfill(failure),
-    ),
+    prepare: failCalls,
   },
-  offline: { arrange: demo, prepare: breakCalls((route) => route.abort()) },
+  offline: { arrange: demo, onceOpen: goOffline },
   // A phone's text size has no equal in a browser, so each text is enlarged.
   awkward: {
     arrange: awkward,

@@ -30,7 +30,7 @@ for (const [sceneName, width] of runs) {
   for (const [role, stops] of Object.entries(TOUR)) {
     test(`the ${role}'s screens, ${sceneName}, ${width} wide`, async ({ rig, shop, phoneOf }) => {
       test.slow();
-      const { arrange, prepare, withSheets, style = '' } = SCENES[sceneName];
+      const { arrange, prepare, onceOpen, withSheets, style = '' } = SCENES[sceneName];
       const { people, ids } = await arrange(shop);
       rig.showToCamera(await drawBarcode('Code128', 'HN'));
       const phone = await phoneOf(people[role], '/', {
@@ -41,6 +41,7 @@ for (const [sceneName, width] of runs) {
         prepare: (page) => prepare?.(page, shop),
       });
       const { page } = phone;
+      await onceOpen?.(page, shop);
 
       for (const [name, path, steps] of stops) {
         const idName = /:(\w+)/.exec(path)?.[1];

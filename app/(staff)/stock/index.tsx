@@ -81,7 +81,7 @@ export default function Stock(): ReactElement {
     <IconButton icon="add" label="Add product" onPress={() => router.push('/manage/product')} />
   );
   const search = (
-    <SearchField placeholder="Name, house or barcode" value={typed} onChange={setTyped}>
+    <SearchField placeholder="Name or barcode" value={typed} onChange={setTyped}>
       <Button small icon="scan-outline" label="Scan" onPress={() => router.push('/scan')} />
     </SearchField>
   );

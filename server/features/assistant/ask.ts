@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ASSISTANT, ASSISTANT_UNAVAILABLE } from '@heartnote/domain/assistant/limits';
 import type { ChatMessage } from '@heartnote/domain/contracts/assistant';
+import { id as uuid } from '@heartnote/domain/contracts/fields';
 import type { Store } from '@heartnote/domain/contracts/stores';
 import { withinTime } from '@heartnote/domain/durations';
 import { dayOf } from '@heartnote/domain/storeTime';
@@ -68,12 +69,13 @@ async function recentExchanges(db: Db, owner: Owner): Promise<ChatMessage[]> {
   });
 }
 
-async function availableIdsIn(db: Db, storeId: string): Promise<Set<string>> {
+async function availableIdsIn(db: Db, storeId: string, among?: string[]): Promise<Set<string>> {
   const { ids } = await db
     .selectFrom('products')
     .select(sql<string[] | null>`json_agg(id)`.as('ids'))
     .where((where) => where.and({ storeId, archived: false }))
     .where(available, '>', 0)
+    .$if(among !== undefined, (all) => all.where('id', '=', sql<string>`any(${among})`))
     .executeTakeFirstOrThrow();
   return new Set(ids);
 }
@@ -110,10 +112,9 @@ async function keepReply(
   { text, productIds }: ModelReply,
 ): Promise<ChatMessage> {
   // Stock is read again, because the model may have taken a while, and may have made ids up.
-  const availableIds = await availableIdsIn(db, question.store.id);
-  const cards = [...new Set(productIds)]
-    .filter((id) => availableIds.has(id))
-    .slice(0, ASSISTANT.cardsPerReply);
+  const named = [...new Set(productIds.flatMap((given) => uuid.safeParse(given).data ?? []))];
+  const availableIds = await availableIdsIn(db, question.store.id, named);
+  const cards = named.filter((id) => availableIds.has(id)).slice(0, ASSISTANT.cardsPerReply);
   const reply = {
     role: 'assistant',
     text,
