@@ -3,7 +3,7 @@ import { type Endpoint, type InputOf, type OutputOf, pathOf } from '@heartnote/d
 import { SECOND } from '@heartnote/domain/durations';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { useAccount } from '@/stores/account';
-import { asApiError, refusalOf } from './errors';
+import { ApiError, asApiError, refusalOf } from './errors';
 
 // Android's HTTP client has no time limit of its own.
 const http = axios.create({ timeout: 15 * SECOND });
@@ -49,18 +49,22 @@ export async function exchange<E extends Endpoint>(
 
   async function send(accessToken: string | null): Promise<AxiosResponse<OutputOf<E>>> {
     const headers = { ...(accessToken && { authorization: `Bearer ${accessToken}` }), ...options.headers };
-    try {
-      return await http.request({
+    const response = await http
+      .request<OutputOf<E>>({
         ...options,
         method: contract.method,
         url: pathOf(contract, params),
         params: query,
         data: body,
         headers,
+      })
+      .catch((error: unknown) => {
+        throw asApiError(error);
       });
-    } catch (error) {
-      throw asApiError(error);
-    }
+    // A Wi-Fi sign-in page answers 200 too.
+    if (response.status === 200 && !/json|csv/.test(String(response.headers['content-type'])))
+      throw new ApiError();
+    return response;
   }
 
   const { refreshToken } = useAccount.getState();

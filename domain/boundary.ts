@@ -6,6 +6,8 @@ export const BOUNDARY = {
   checkEvery: 5 * MINUTE,
   /** Phones do not keep time exactly, so this much counts as five minutes. */
   leastBetweenChecks: 4.5 * MINUTE,
+  /** Past this, checks were missed, and the person may have been back in between. */
+  mostBetweenChecks: 20 * MINUTE,
 } as const;
 
 const EARTH_RADIUS_M = 6_371_008.8;
@@ -60,8 +62,10 @@ export function whereaboutsOf(fix: Fix, boundary: Boundary): Whereabouts {
 }
 
 export function showsLeaving(first: TimedFix, second: TimedFix, boundary: Boundary): boolean {
+  const gap = elapsed(first.at, second.at);
   return (
-    elapsed(first.at, second.at) >= BOUNDARY.leastBetweenChecks &&
+    gap >= BOUNDARY.leastBetweenChecks &&
+    gap <= BOUNDARY.mostBetweenChecks &&
     [first, second].every((fix) => whereaboutsOf(fix, boundary) === 'outside')
   );
 }
@@ -99,7 +103,7 @@ export function watchFixes(
 
     lastCheck = { at: fix.at, whereabouts };
     if (whereabouts !== 'outside') continue;
-    firstOutside ??= fix;
+    if (!firstOutside || elapsed(firstOutside.at, fix.at) > BOUNDARY.mostBetweenChecks) firstOutside = fix;
     if (showsLeaving(firstOutside, fix, boundary)) {
       return { watch: NEW_WATCH, departure: { first: firstOutside, second: fix } };
     }

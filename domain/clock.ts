@@ -1,4 +1,4 @@
-import { elapsed, HOUR, MINUTE, type Moment } from './durations';
+import { DAY, elapsed, HOUR, MINUTE, type Moment } from './durations';
 
 export const CLOCK = {
   opensBeforeShift: 15 * MINUTE,
@@ -37,6 +37,8 @@ export interface Stretch<P extends Punch = Punch> {
   first: P;
   last: P;
   punches: P[];
+  /** Only the latest stretch can still be running. */
+  isLatest: boolean;
 }
 
 function stateAfter({ type }: Punch): ClockState {
@@ -44,7 +46,9 @@ function stateAfter({ type }: Punch): ClockState {
 }
 
 /** A manager may close a stretch that was left on a break. */
-function canFollow(punch: Punch, state: ClockState): boolean {
+function canContinue({ first, last }: Stretch, punch: Punch): boolean {
+  if (elapsed(first.at, punch.at) > DAY) return false;
+  const state = stateAfter(last);
   return CLOCK_STEPS[punch.type].from === state || (state === 'on_break' && stateAfter(punch) === 'off');
 }
 
@@ -54,8 +58,9 @@ export function stretchesOf<P extends Punch>(punches: readonly P[]): Stretch<P>[
   for (const punch of [...punches].sort((a, b) => elapsed(b.at, a.at))) {
     const current = stretches[stretches.length - 1];
     if (punch.type === 'clock_in') {
-      stretches.push({ first: punch, last: punch, punches: [punch] });
-    } else if (current && canFollow(punch, stateAfter(current.last))) {
+      if (current) current.isLatest = false;
+      stretches.push({ first: punch, last: punch, punches: [punch], isLatest: true });
+    } else if (current && canContinue(current, punch)) {
       current.punches.push(punch);
       current.last = punch;
     }
@@ -69,7 +74,9 @@ export function hasEnded(stretch: Stretch): boolean {
 
 /** A stretch left open for too long stops counting as work, so that the person can clock in again. */
 export function stateOf(stretch: Stretch | undefined, now: Moment): ClockState {
-  return stretch && elapsed(stretch.first.at, now) < CLOCK.longestStretch ? stateAfter(stretch.last) : 'off';
+  return stretch?.isLatest && elapsed(stretch.first.at, now) < CLOCK.longestStretch
+    ? stateAfter(stretch.last)
+    : 'off';
 }
 
 /** Real elapsed time in one state. A stretch with no clock-out counts only up to its last punch. */

@@ -1,4 +1,4 @@
-import { latinDigits } from './text';
+import { fold, latinDigits } from './text';
 
 export type NumberReading = { value: number } | { problem: string };
 
@@ -36,14 +36,23 @@ export function readCount(typed: string): NumberReading {
   return readNumber(typed.replace(/(pcs?|pieces?|units?|bottles?|x)\.?\s*$/i, ''));
 }
 
-const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, l: 1000 };
+const ML_PER_UNIT: Record<string, number> = { ml: 1, cl: 10, l: 1000, oz: 29.57 };
 
-/** Whole millilitres, from "50", "7.5 ml", "10cl" or "100 ml / 3.4 oz". */
+/** Ounces on a box are a rounding of one of these: 3.3 and 3.4 oz are both 100 ml. */
+const BOTTLE_SIZES = [5, 10, 15, 20, 25, 30, 35, 40, 50, 60, 75, 80, 90, 100, 120, 125, 150, 200, 250];
+
+/** Whole millilitres, from "50", "7.5 ml", "10cl", "1.7 fl oz" or "3.4 oz / 100 ml". */
 export function readSize(typed: string): NumberReading {
-  const [, amount = typed, unit = 'ml'] = /([-\d][\d.,]*)\s*(ml|cl|l)\b/i.exec(typed.normalize('NFKC')) ?? [];
+  const text = fold(typed);
+  const [, amount = text, unit = 'ml'] =
+    /([-\d.][\d.,]*) ?(ml|cl|l)\b/.exec(text) ?? /([-\d.][\d.,]*) ?(?:fl\.? ?)?(oz)\b/.exec(text) ?? [];
   const reading = readNumber(amount);
   if ('problem' in reading) return { problem: 'Must be a size in ml' };
-  return { value: Math.round(reading.value * (ML_PER_UNIT[unit.toLowerCase()] ?? 1)) };
+  const ml = reading.value * (ML_PER_UNIT[unit] ?? 1);
+  const nearest = BOTTLE_SIZES.reduce((best, size) =>
+    Math.abs(size - ml) < Math.abs(best - ml) ? size : best,
+  );
+  return { value: unit === 'oz' && Math.abs(nearest / ml - 1) < 0.07 ? nearest : Math.round(ml) };
 }
 
 export function readDegrees(typed: string): NumberReading {

@@ -2,7 +2,7 @@ import { stateOf } from '@heartnote/domain/clock';
 import { SECOND } from '@heartnote/domain/durations';
 import { useEffect } from 'react';
 import { checkBoundary } from '@/services/clock/checkBoundary';
-import { refreshDuty, sendClockQueue } from '@/services/clock/queue';
+import { refreshDuty, replayClockQueue } from '@/services/clock/queue';
 import { matchTrackingToClock } from '@/services/clock/tracking';
 import { device } from '@/services/device/ports';
 import { inBackground } from '@/services/faults';
@@ -36,7 +36,7 @@ export function useClockQueueReplay(): void {
   const isOnline = useIsOnline();
   useEffect(() => {
     if (!isOnline) return undefined;
-    const replay = (): void => inBackground(sendClockQueue());
+    const replay = (): void => inBackground(replayClockQueue());
     replay();
     const timer = setInterval(replay, RETRY_EVERY);
     return () => clearInterval(timer);
@@ -45,7 +45,7 @@ export function useClockQueueReplay(): void {
 
 async function resumeChecks(isWorking: boolean): Promise<void> {
   await matchTrackingToClock();
-  const fix = isWorking && (await device().location.currentFix(15 * SECOND));
+  const fix = isWorking && (await device().location.currentFix('ifAtHand'));
   if (fix) await checkBoundary([fix]);
 }
 

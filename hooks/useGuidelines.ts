@@ -8,8 +8,8 @@ import {
 } from '@heartnote/domain/contracts/guidelines';
 import { call, itemsOf } from '@/api/client';
 import { type Change, type Reaction, useChange } from './useChange';
-import { useClientId } from './useClientId';
 import { type Read, useRead } from './useRead';
+import { useSaveRecord } from './useSaveRecord';
 
 export function useGuidelines(): Read<Guideline[]> {
   return useRead({
@@ -19,18 +19,14 @@ export function useGuidelines(): Read<Guideline[]> {
   });
 }
 
-/** Edits the guideline with this id or, with none, adds one. */
 export function useSaveGuideline(
-  id: string | undefined,
+  existingId: string | undefined,
   reaction: Reaction<Guideline>,
 ): Change<BodyOf<typeof createGuideline>> {
-  const [newId] = useClientId();
-  return useChange({
+  return useSaveRecord(existingId, {
     ...reaction,
-    send: (body) =>
-      id
-        ? call(updateGuideline, { params: { id }, body })
-        : call(createGuideline, { body: { ...body, id: newId } }),
+    create: (body) => call(createGuideline, { body }),
+    update: (id, body) => call(updateGuideline, { params: { id }, body }),
     refreshes: ['guideline'],
   });
 }

@@ -37,9 +37,13 @@ export function useOutbox(threadKey: QueryKey, deliver: (draft: Draft) => Promis
   }
 
   async function attempt(draft: Draft): Promise<void> {
+    // Sign-out and Clear empty the outbox, perhaps while this was waiting its turn.
+    if (!queryClient.getQueryData<Outgoing[]>(queryKey)?.some(({ id }) => id === draft.id)) return;
     try {
       await deliver(draft);
-      await queryClient.invalidateQueries({ queryKey: threadKey, exact: true });
+      // The draft stays in view until the thread itself has the message.
+      await queryClient.refetchQueries({ queryKey: threadKey, exact: true }, { throwOnError: true });
+      await queryClient.getQueryCache().find({ queryKey: threadKey })?.promise;
       replace(draft.id, []);
     } catch (error) {
       reportFault(error);

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { punch, type Setback } from '@/services/clock/punch';
 import { device, type LocationPermission } from '@/services/device/ports';
 import { inBackground, reportFault } from '@/services/faults';
-import { askToNotify } from '@/services/push';
+
 import { useChange } from './useChange';
 import { useIsInForeground } from './useDevice';
 
@@ -47,7 +47,6 @@ export function usePunchClock(): PunchClock {
     setExplaining(false);
     if (type === 'clock_in' && !(await mayLocate(hasAgreed))) return;
     setSetback(await punch(type));
-    if (type === 'clock_in') inBackground(askToNotify());
   }
 
   const { run, busy } = useChange({ send, refreshes: ['time_entry'] });

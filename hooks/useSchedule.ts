@@ -15,6 +15,7 @@ import { call, itemsOf } from '@/api/client';
 import { type Change, type Reaction, useChange } from './useChange';
 import { useClientId } from './useClientId';
 import { type Read, useRead } from './useRead';
+import { useSaveRecord } from './useSaveRecord';
 
 /** The server turns the days into the store's own bounds. */
 export function useShifts(from: Day, days: number): Read<Shift[]> {
@@ -25,16 +26,14 @@ export function useShifts(from: Day, days: number): Read<Shift[]> {
   });
 }
 
-/** Edits the shift with this id or, with none, adds one. */
 export function useSaveShift(
-  id: string | undefined,
+  existingId: string | undefined,
   reaction: Reaction<Shift>,
 ): Change<BodyOf<typeof createShift>> {
-  const [newId] = useClientId();
-  return useChange({
+  return useSaveRecord(existingId, {
     ...reaction,
-    send: (body) =>
-      id ? call(updateShift, { params: { id }, body }) : call(createShift, { body: { ...body, id: newId } }),
+    create: (body) => call(createShift, { body }),
+    update: (id, body) => call(updateShift, { params: { id }, body }),
     refreshes: ['shift', 'swap'],
   });
 }

@@ -17,6 +17,7 @@ import { device } from '@/services/device/ports';
 import { type Change, type Reaction, useChange } from './useChange';
 import { useClientId } from './useClientId';
 import { type Read, usePagedRead, useRead } from './useRead';
+import { useSaveRecord } from './useSaveRecord';
 
 export function useProductHolds(id: string): Read<Reservation[]> {
   return useRead({
@@ -50,18 +51,14 @@ export function useAdjustStock(
   });
 }
 
-/** Edits the product with this id or, with none, adds one. */
 export function useSaveProduct(
-  id: string | undefined,
+  existingId: string | undefined,
   reaction: Reaction<Product>,
 ): Change<BodyOf<typeof createProduct>> {
-  const [newId] = useClientId();
-  return useChange({
+  return useSaveRecord(existingId, {
     ...reaction,
-    send: (body) =>
-      id
-        ? call(updateProduct, { params: { id }, body })
-        : call(createProduct, { body: { ...body, id: newId } }),
+    create: (body) => call(createProduct, { body }),
+    update: (id, body) => call(updateProduct, { params: { id }, body }),
     refreshes: ['catalogue'],
   });
 }

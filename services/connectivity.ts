@@ -1,8 +1,17 @@
 import { checkHealth } from '@heartnote/domain/contracts/health';
 import { SECOND } from '@heartnote/domain/durations';
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { call } from '@/api/client';
+
+/** Either state is null while unknown. Android calls a filtered Wi-Fi unreachable, so that verdict is checked. */
+async function canReachServer({ isConnected, isInternetReachable }: NetInfoState): Promise<boolean> {
+  if (isConnected === false) return false;
+  return (
+    isInternetReachable !== false || call(checkHealth, {}, { timeout: 2 * SECOND }).then(Boolean, () => false)
+  );
+}
 
 /** "Online" means that our own server answers. Left alone, NetInfo would ask Google. */
 export function watchConnectivity(apiUrl: string): void {
@@ -12,13 +21,16 @@ export function watchConnectivity(apiUrl: string): void {
     reachabilityShortTimeout: 2 * SECOND,
     useNativeReachability: false,
   });
-  // Either state is null while it is unknown, which is no reason to stop.
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener((state) =>
-      setOnline(state.isConnected !== false && state.isInternetReachable !== false),
-    ),
-  );
+  onlineManager.setEventListener((setOnline) => {
+    let latest: NetInfoState;
+    return NetInfo.addEventListener((state) => {
+      latest = state;
+      void canReachServer(state).then((isOnline) => state === latest && setOnline(isOnline));
+    });
+  });
   focusManager.setEventListener((setFocused) => {
+    // Android can mount the screens again after the change that brought the app back.
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
     return () => subscription.remove();
   });

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { configureApi } from '@/api/client';
 import { useAccount } from '@/stores/account';
 import { loadClockBook } from '@/stores/clockBook';
@@ -7,7 +8,7 @@ import { watchConnectivity, whenInForeground } from './connectivity';
 import { eraseCredentialsOfEarlierInstall } from './credentials';
 import { device, type DevicePorts, plugInDevice } from './device/ports';
 import { inBackground, reportFault } from './faults';
-import { endSession, unlockSession } from './session';
+import { endSession, finishSignOut, unlockSession } from './session';
 
 let opening: Promise<void> | undefined;
 
@@ -30,6 +31,8 @@ async function open(): Promise<void> {
   // iOS may launch the app for a location update, when nobody is there to answer a prompt.
   await whenInForeground();
   await unlockSession();
+  inBackground(finishSignOut());
+  onlineManager.subscribe((isOnline) => isOnline && inBackground(finishSignOut()));
 }
 
 /** Brings back what the phone remembers, once, when the first screen mounts. */

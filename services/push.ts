@@ -10,7 +10,7 @@ export async function registerForPush(): Promise<void> {
   if (token) await call(registerPushToken, { body: token });
 }
 
-/** Asked when there is first something to be told of: a reservation, a request or a shift. */
+/** Asked when there is first something to be told of: a reservation, a request or a place on the team. */
 export async function askToNotify(): Promise<void> {
   await device().notifications.requestPermission();
   await registerForPush();

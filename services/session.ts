@@ -3,7 +3,7 @@ import { revokeSession, type SignedIn } from '@heartnote/domain/contracts/auth';
 import { call } from '@/api/client';
 import { useAccount } from '@/stores/account';
 import { useVisit } from '@/stores/visit';
-import { forgetAccountData } from './cache/offlineCopy';
+import { forgetAccountData, saveOfflineCopy } from './cache/offlineCopy';
 import { queryClient } from './cache/queryClient';
 import { sendClockQueue } from './clock/queue';
 import { goOffDuty } from './clock/tracking';
@@ -49,7 +49,18 @@ export async function beginSession({ user, accessToken, refreshToken }: SignedIn
 export async function signOut(): Promise<void> {
   const { refreshToken } = useAccount.getState();
   await endSession('signedOut');
-  if (refreshToken) inBackground(call(revokeSession, { body: { refreshToken } }));
+  if (refreshToken) await device().keychain.write('tokenToRevoke', refreshToken);
+  inBackground(finishSignOut());
+}
+
+/** The part of signing out that needs the network. It is tried on each reconnection until it is done. */
+export async function finishSignOut(): Promise<void> {
+  const { keychain, notifications } = device();
+  const refreshToken = await keychain.read('tokenToRevoke');
+  if (!refreshToken) return;
+  await call(revokeSession, { body: { refreshToken } });
+  await keychain.remove('tokenToRevoke');
+  if (!useAccount.getState().user) await notifications.reset();
 }
 
 export async function deleteAccount(): Promise<void> {
@@ -64,9 +75,10 @@ export async function adoptProfile(user: User): Promise<void> {
   const known = useAccount.getState().user;
   if (known?.id !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
   useAccount.setState({ user });
-  if (known.role !== user.role || known.storeId !== user.storeId) await forgetAccountData();
   if (known.storeId !== user.storeId) await goOffDuty();
-  await queryClient.invalidateQueries({ queryKey: ['account'] });
+  if (known.role === user.role && known.storeId === user.storeId) return;
+  // Reset rather than removed, because the screens that stay open are still watching these queries.
+  await Promise.all([queryClient.resetQueries({ queryKey: ['account'] }), saveOfflineCopy('account')]);
 }
 
 /** Gives false, and changes nothing, if the person cancels the prompt. */

@@ -54,7 +54,9 @@ export function loadClockBook(): Promise<ClockBook> {
 export function changeClockBook(change: (book: ClockBook) => Partial<ClockBook>): Promise<void> {
   return inTurn(async () => {
     const book = await read();
-    const changed = { ...book, ...change(book) };
+    const changes = change(book);
+    if (Object.keys(changes).length === 0) return;
+    const changed = { ...book, ...changes };
     await AsyncStorage.setItem(KEY, JSON.stringify(changed));
     useClockBook.setState(changed);
   });

@@ -1,6 +1,5 @@
 import { hasPosition, isPrecise, type Position } from '@heartnote/domain/boundary';
 import { storeSettings } from '@heartnote/domain/contracts/stores';
-import { SECOND } from '@heartnote/domain/durations';
 import { formatPhone } from '@heartnote/domain/phone';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
@@ -22,7 +21,7 @@ async function locate(): Promise<Position | string> {
   const { location } = device();
   if ((await location.requestPermission()) !== 'granted')
     return "Allow precise location in your phone's settings first";
-  const fix = await location.currentFix(15 * SECOND);
+  const fix = await location.currentFix('needed');
   return fix && isPrecise(fix) ? fix : 'The location signal is too weak. Move near a window and try again';
 }
 

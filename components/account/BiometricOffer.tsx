@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBiometricKind } from '@/hooks/useDevice';
 import { inBackground } from '@/services/faults';
@@ -7,8 +7,8 @@ import { useAccount } from '@/stores/account';
 
 export function BiometricOffer(): ReactElement | null {
   const kind = useBiometricKind();
-  const [isOpen, setOpen] = useState(() => useAccount.getState().lastChange === 'signedIn');
-  const close = (): void => setOpen(false);
+  const isOpen = useAccount(({ lastChange }) => lastChange === 'signedIn');
+  const close = (): void => void useAccount.setState({ lastChange: null });
   if (!kind || !isOpen) return null;
   return (
     <Sheet

@@ -1,7 +1,7 @@
 import { expandUpcE } from '@heartnote/domain/barcodes';
 import { type BarcodeType, useCameraPermissions } from 'expo-camera';
-import { type ReactElement, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AppState, type TextInputProps } from 'react-native';
 import { Page } from '@/components/layout/Page';
 import { Scroll } from '@/components/layout/Scroll';
 import { Bones } from '@/components/ui/Bones';
@@ -21,7 +21,15 @@ interface Props {
 
 /** Reads a code with the camera or, when that is refused or unwanted, from the keyboard. */
 export function Scanner({ field, paused = false, onCode, ...viewfinder }: Props): ReactElement {
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , checkPermission] = useCameraPermissions({ request: true });
+  useEffect(() => {
+    // The person may be coming back from Settings.
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && void checkPermission(),
+    );
+    return () => subscription.remove();
+  }, [checkPermission]);
   const [isTyping, setTyping] = useState(false);
   const [typed, setTyped] = useState('');
 

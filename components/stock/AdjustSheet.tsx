@@ -47,7 +47,7 @@ export function AdjustSheet({ product: { id, onHand = 0 }, isSale, onClose }: Pr
     onDone: onClose,
     onFailed(error) {
       const refusal = refusalOf(error);
-      if (refusal?.code === 'stale_count') setExpectedOnHand(refusal.onHand as number);
+      if (typeof refusal?.onHand === 'number') setExpectedOnHand(refusal.onHand);
       if (refusal?.code === 'below_reserved')
         offerToCancel(refusal.holds as Reservation[], refusal.shortfall as number);
     },

@@ -37,7 +37,9 @@ test.each([
   ['10 cl', 100],
   ['3.4 fl oz / 100 ml', 100],
   ['100 g', undefined],
-  ['3.4 fl oz', undefined],
+  ['3.4 fl oz', 100],
+  ['1.6oz', 50],
+  ['16 oz', 473],
 ])('the size %j is %j ml', (typed, value) => {
   expect(readSize(typed).value).toBe(value);
 });

@@ -34,6 +34,7 @@ interface Users {
   storeId: string | null;
   formerStoreId: string | null;
   leftTeamAt: Time | null;
+  unclaimed: Generated<boolean>;
   createdAt: Time;
 }
 
@@ -68,6 +69,7 @@ interface Notices {
   body: string;
   subject: NoticeSubject;
   subjectId: string | null;
+  quotedUserId: string | null;
   createdAt: Time;
   readAt: Time | null;
   pushDueAt: Time | null;

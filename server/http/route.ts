@@ -25,7 +25,9 @@ export function route<E extends Endpoint>(contract: E, handle: Handler<E>): Rout
       url: contract.path,
       schema: schemaOf(contract),
       bodyLimit: contract.file?.maxBytes,
-      async onRequest(request) {
+      async onRequest(request, reply) {
+        // Otherwise a phone's HTTP cache would keep an account's data after sign-out.
+        void reply.header('cache-control', 'no-store');
         request.setDecorator('caller', await authorize(context, contract, request.headers.authorization));
       },
       preValidation(request, _reply, next) {

@@ -94,7 +94,7 @@ test('the check pauses on a break', async () => {
 test.each([
   ['no network', undefined],
   ['a revoked token', () => ({ httpStatus: 401, code: 'unauthorized' })],
-  ["a Wi-Fi sign-in page's answer", () => ({})],
+  ["a Wi-Fi sign-in page's answer", () => ({ mediaType: 'text/html' })],
 ])('with %s the event outlasts a sign-out, and only its owner sends it', async (_name, answer) => {
   phone.answers['POST /time-entries'] = answer;
   await deliver(fix('14:00', 500), fix('14:05', 500));

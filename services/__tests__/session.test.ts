@@ -106,3 +106,12 @@ test('a storage error is not taken for a reinstall', async () => {
   phone.storage.set('heartnote.installed', 'x'.repeat(2_000_001));
   expect((await openApp()).account().refreshToken).toBe('secret');
 });
+
+test('a sign-out made offline reaches the server later', async () => {
+  await (await signIn()).signOut();
+  const revoked = new Promise(
+    (resolve) => (phone.answers['POST /auth/sign-out'] = ({ body }) => resolve(body) ?? {}),
+  );
+  await openApp();
+  expect(await revoked).toEqual({ refreshToken: 'secret' });
+});

@@ -88,6 +88,10 @@ export async function restoreOfflineCopy(): Promise<void> {
 
 export function keepOfflineCopy(): void {
   const due = new Set<Scope>();
+  // A refresh that finds nothing new gives the same catalogue, which is far too large to write again.
+  const savedCatalogues = new WeakSet(
+    queryClient.getQueriesData<Catalogue>({ queryKey: ['catalogue'] }).flatMap(([, data]) => data ?? []),
+  );
   queryClient.getQueryCache().subscribe((event) => {
     const {
       meta,
@@ -95,6 +99,11 @@ export function keepOfflineCopy(): void {
     } = event.query as Query;
     if (event.type !== 'updated' || event.action.type !== 'success' || !meta?.offline || due.has(scope))
       return;
+    if (scope === 'catalogue') {
+      const catalogue = event.action.data as Catalogue;
+      if (savedCatalogues.has(catalogue)) return;
+      savedCatalogues.add(catalogue);
+    }
     due.add(scope);
     // After the screen has shown the change.
     setTimeout(() => due.delete(scope) && inBackground(saveOfflineCopy(scope)), SAVE_DELAY);

@@ -1,11 +1,12 @@
-import { type Departure, type TimedFix, watchFixes } from '@heartnote/domain/boundary';
+import { type Departure, type TimedFix, type Watch, watchFixes } from '@heartnote/domain/boundary';
 import { stateOf } from '@heartnote/domain/clock';
+import { elapsed, MINUTE } from '@heartnote/domain/durations';
 import { formatTime } from '@heartnote/domain/timeText';
 import { randomUUID } from 'expo-crypto';
 import { changeClockBook, type ClockBook, type QueuedEvent, stretchesIn } from '@/stores/clockBook';
 import { device } from '../device/ports';
 import { reportFault } from '../faults';
-import { sendClockQueue } from './queue';
+import { replayClockQueue, sendClockQueue } from './queue';
 import { matchTrackingToClock } from './tracking';
 
 interface Verdict {
@@ -22,6 +23,14 @@ function clockOutFor(staffId: string, { first, second }: Departure): QueuedEvent
   };
 }
 
+/** iOS gives a fix every second or so, and nearly all of them say nothing new. */
+function isWorthSaving({ firstOutside, lastCheck }: Watch, next: Watch): boolean {
+  if (firstOutside !== next.firstOutside || !lastCheck || !next.lastCheck) return true;
+  return (
+    lastCheck.whereabouts !== next.lastCheck.whereabouts || elapsed(lastCheck.at, next.lastCheck.at) >= MINUTE
+  );
+}
+
 function judge(book: ClockBook, fixes: TimedFix[]): Verdict {
   const { duty, queue } = book;
   const stretch = stretchesIn(book).at(-1);
@@ -32,7 +41,7 @@ function judge(book: ClockBook, fixes: TimedFix[]): Verdict {
     boundary: duty.store,
     since: stretch.last.at,
   });
-  if (!departure) return { changes: { watch }, stillWorking: true };
+  if (!departure) return { changes: isWorthSaving(book.watch, watch) ? { watch } : {}, stillWorking: true };
   return {
     changes: { watch, queue: [...queue, clockOutFor(duty.staffId, departure)] },
     stillWorking: false,
@@ -49,7 +58,7 @@ export async function checkBoundary(fixes: TimedFix[]): Promise<void> {
     const body = `You left the store at ${verdict.leftAt}. If that is wrong, clock in again and tell a manager.`;
     await device().notifications.show('You were clocked out', body).catch(reportFault);
   }
-  await sendClockQueue();
+  await (verdict.leftAt ? sendClockQueue() : replayClockQueue());
   // Last, because tracking is what keeps the app running.
   if (!verdict.stillWorking) await matchTrackingToClock();
 }

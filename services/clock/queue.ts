@@ -4,7 +4,7 @@ import type { Store } from '@heartnote/domain/contracts/stores';
 import { getClock, recordClockEvent, type TimeEntry } from '@heartnote/domain/contracts/timeEntries';
 import { SECOND } from '@heartnote/domain/durations';
 import { call } from '@/api/client';
-import { ApiError, isFinal, refusalOf } from '@/api/errors';
+import { isFinal, refusalOf } from '@/api/errors';
 import { useAccount } from '@/stores/account';
 import { changeClockBook, loadClockBook, type QueuedEvent } from '@/stores/clockBook';
 import { inTurns } from '@/utils/inTurns';
@@ -19,14 +19,7 @@ const inTurn = inTurns();
 async function post({ event }: QueuedEvent, queued: boolean): Promise<TimeEntry> {
   const clockToken = useAccount.getState().refreshToken ? null : await device().keychain.read('clockToken');
   const headers = clockToken ? { authorization: `Clock ${clockToken}` } : {};
-  const entry = await call(
-    recordClockEvent,
-    { body: { ...event, queued } },
-    { headers, timeout: SEND_TIMEOUT },
-  );
-  // A Wi-Fi sign-in page answers 200 too.
-  if (entry.id !== event.id) throw new ApiError();
-  return entry;
+  return call(recordClockEvent, { body: { ...event, queued } }, { headers, timeout: SEND_TIMEOUT });
 }
 
 export function takeOffQueue(id: string, entry?: TimeEntry): Promise<void> {
@@ -73,6 +66,13 @@ export function sendClockQueue(awaitedId?: string): Promise<RefusalBody | undefi
     }
     return answer;
   });
+}
+
+let replaying: Promise<unknown> | undefined;
+
+/** For timers and background fixes, which would otherwise pile up behind a network that hangs. */
+export function replayClockQueue(): Promise<unknown> {
+  return (replaying ??= sendClockQueue().finally(() => (replaying = undefined)));
 }
 
 export function refreshDuty(staffId: string, store: Store): Promise<void> {

@@ -1,11 +1,15 @@
 import { BOUNDARY } from '@heartnote/domain/boundary';
-import { MINUTE, withinTime } from '@heartnote/domain/durations';
+import { MINUTE, SECOND, withinTime } from '@heartnote/domain/durations';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import { colors } from '@/constants/theme';
 import type { DeviceFix, LocationPermission, Locator } from './ports';
 
 export const BOUNDARY_TASK = 'heartnote-boundary-check';
 
+const FIX_TIMEOUT = { needed: 15 * SECOND, ifAtHand: 2 * SECOND };
+/** iOS forgets at each launch that it has asked. */
+const ASKED_FOR_BACKGROUND = 'heartnote.askedForBackgroundLocation';
 const OLDEST_CURRENT_FIX = 2 * MINUTE;
 
 export function fixFrom({ coords, timestamp, mocked }: Location.LocationObject): DeviceFix {
@@ -18,25 +22,36 @@ export function fixFrom({ coords, timestamp, mocked }: Location.LocationObject):
   };
 }
 
-/** The system counts an approximate location as granted, but it cannot place anyone inside a store. */
 function precisionOf({
-  status,
   granted,
+  canAskAgain,
   ios,
   android,
 }: Location.LocationPermissionResponse): LocationPermission {
-  return granted && (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') ? 'approximate' : status;
+  // Android reports a lapsed "Only this time" as denied, though it can be asked for again.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
 }
 
 export const location: Locator = {
   permission: async () => precisionOf(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => precisionOf(await Location.requestForegroundPermissionsAsync()),
-  backgroundPermission: async () => (await Location.getBackgroundPermissionsAsync()).status,
-  requestBackgroundPermission: async () => (await Location.requestBackgroundPermissionsAsync()).status,
+  async backgroundPermission() {
+    if ((await Location.getBackgroundPermissionsAsync()).granted) return 'granted';
+    return (await AsyncStorage.getItem(ASKED_FOR_BACKGROUND)) ? 'denied' : 'undetermined';
+  },
 
-  async currentFix(timeoutMs) {
-    const locating = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
-    const found = await withinTime(timeoutMs, locating).catch(() => undefined);
+  async requestBackgroundPermission() {
+    await AsyncStorage.setItem(ASKED_FOR_BACKGROUND, 'yes');
+    return (await Location.requestBackgroundPermissionsAsync()).status;
+  },
+
+  async currentFix(urgency) {
+    const locating = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: urgency === 'needed',
+    });
+    const found = await withinTime(FIX_TIMEOUT[urgency], locating).catch(() => undefined);
     return found && Date.now() - found.timestamp <= OLDEST_CURRENT_FIX ? fixFrom(found) : undefined;
   },
 

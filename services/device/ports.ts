@@ -3,7 +3,8 @@ import type { Clock } from '@heartnote/domain/durations';
 
 /** Reading `biometricRefreshToken` raises the prompt. `clockToken` can be read while the phone is locked. */
 export const SECRETS = ['refreshToken', 'biometricRefreshToken', 'clockToken'] as const;
-export type Secret = (typeof SECRETS)[number];
+/** `tokenToRevoke` outlasts a sign-out until the server has heard of it. */
+export type Secret = (typeof SECRETS)[number] | 'tokenToRevoke';
 
 export interface Keychain {
   /** Null if it is absent or the biometrics have changed. Rejects if the prompt is cancelled. */
@@ -31,8 +32,8 @@ export interface Locator {
   requestPermission(): Promise<LocationPermission>;
   backgroundPermission(): Promise<Permission>;
   requestBackgroundPermission(): Promise<Permission>;
-  /** Undefined if no fresh fix comes in time. */
-  currentFix(timeoutMs: number): Promise<DeviceFix | undefined>;
+  /** Undefined if no fresh fix comes in time. Only a `needed` one waits long, or asks to turn location on. */
+  currentFix(urgency: 'needed' | 'ifAtHand'): Promise<DeviceFix | undefined>;
   /** Delivers fixes to `checkBoundary` until stopped, in the background too. */
   startChecks(): Promise<void>;
   stopChecks(): Promise<void>;

@@ -202,6 +202,33 @@ describe('review', () => {
     expect(await hours()).toEqual([`${FRIDAY} 8 h`]);
   });
 
+  test('a refused first clock-in cannot be accepted beside the one that counts', async () => {
+    await outcome(punch('clock_in', '09:00', { queued: true, accuracyM: 400 }));
+    await punch('clock_in', '10:00');
+    await punch('clock_out', '18:30');
+    expect(await outcome(review((await flagged())[0], 'accepted'))).toBe('422 wrong_state');
+    expect(await hours()).toEqual([`${FRIDAY} 8 h 30 min`]);
+  });
+
+  test("no review joins one day's entries to another's stretch", async () => {
+    await punch('clock_in', '15:00');
+    await shop.pass(16 * HOUR);
+    const saturday = await punch('clock_in', '2027-01-16T09:00');
+    await punch('clock_out', '2027-01-16T13:00');
+    const suggestion = (await flagged()).find(({ type }) => type === 'clock_out');
+    expect(await outcome(review(suggestion, 'corrected', '2027-01-16T10:00'))).toBe('422 wrong_state');
+    await review(saturday, 'dismissed');
+    expect(await hours()).toEqual([`${FRIDAY} 0 min`]);
+  });
+
+  test("dismissing a late clock-out suggests the shift's end in its place", async () => {
+    await addShift('09:00', '17:00');
+    await punch('clock_in', '09:00');
+    await review(await punch('clock_out', '19:30'), 'dismissed');
+    await review((await flagged())[0], 'accepted');
+    expect(await hours()).toEqual([`${FRIDAY} 8 h`]);
+  });
+
   test('after 16 hours a stretch is flagged once, and the person can clock in again', async () => {
     await addShift('10:00', '18:00');
     await punch('clock_in', '10:00');

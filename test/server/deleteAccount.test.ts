@@ -28,6 +28,8 @@ test('nothing of a shopper is left, and the number can sign up afresh', async ()
   const tracesLeft = () =>
     everythingStored().then((stored) => traces.filter((trace) => stored.includes(trace)));
   expect(await tracesLeft()).toEqual(traces);
+  await lena.delete('/assistant');
+  await lena.post('/assistant', { storeId: store.id, text: 'my private wish' });
   await lena.delete('/me');
   expect(await tracesLeft()).toEqual([]);
 

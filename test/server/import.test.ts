@@ -90,6 +90,11 @@ test.each([
   ['UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), 'save it as "CSV UTF-8"'],
   ['nothing', '\n\n', 'This file is empty'],
   ['an open quotation mark', 'name,house,price\nA,B,1\n"C,D,2\nE,F,3', 'Row 3 opens a quotation mark'],
+  [
+    'a quotation mark that swallows rows',
+    'name,house,price\n"A,B,1\nC,D,2\n"E",F,3',
+    'Row 2 opens a quotation mark',
+  ],
   ['too many rows', `name,house,price\n${'A,B,1\n'.repeat(20_001)}`, 'at most 20,000 rows'],
 ])('a file of %s is refused with the cure', async (_name, file, message) => {
   await expect(upload(file)).rejects.toThrow(message);
@@ -108,6 +113,28 @@ test('an empty cell keeps its value, and a row without a barcode or size still f
     barcode: '2000000900018',
   });
   expect(await named('Night Ferry')).toMatchObject({ price: '1300.00' });
+});
+
+test.each([
+  [
+    'Name,Brand,Price,Size (oz)\nCedar Hours,Maison Orle,9,1.7\nCedar Hours,Maison Orle,15,3.4',
+    ['50 9.00', '100 15.00'],
+  ],
+  ['Name,Brand,Price,Size (g)\nSoap,Maison Orle,9,150', ['50 128.00', 'null 9.00']],
+  [
+    'name,house,price,size\nCedar Hours,Maison Orle,3,\nCedar Hours,Maison Orle,12,50',
+    ['50 12.00', 'null 3.00'],
+  ],
+  [
+    'name,house,price,size,ean\nCedar Hours,Maison Orle,7,50,96385074\nCedar Hours,Maison Orle,7,50,012345678905',
+    ['50 7.00', '50 7.00'],
+  ],
+  ['name,house,price,size,ean\nFig,Orle,7,30,96385074\nFig,Orle,8,,96385074', ['50 128.00', '30 7.00']],
+])('beside a 50 ml Cedar Hours, %j gives the sizes and prices %j', async (file, expected) => {
+  await store.addProduct();
+  await upload(file);
+  expect((await catalogue()).map(({ sizeMl, price }) => `${sizeMl} ${price}`)).toEqual(expected);
+  expect(await upload(file)).toMatchObject({ created: 0, updated: 0 });
 });
 
 test('other columns can be assigned', async () => {

@@ -113,6 +113,12 @@ describe('swaps', () => {
     expect(await outcome(offer(sam, his, hers))).toBe('409 overlap');
   });
 
+  test('a draft holds up only the approval, so staff do not learn of it', async () => {
+    await addShift(sam, '01-11', '19:00', '22:00', false);
+    const swap = await step(priya, await offer(sam, his, hers), 'accept');
+    expect(await outcome(step(noor, swap, 'approve'))).toBe('409 overlap');
+  });
+
   test('an offer is cancelled when either shift starts', async () => {
     const swap = await offer(sam, his, hers);
     shop.clock.set(his.start);

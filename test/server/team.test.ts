@@ -52,3 +52,18 @@ test('store settings are cleaned or refused by field', async () => {
     await expect(change(bad)).rejects.toMatchObject({ code: 'invalid', field: Object.keys(bad)[0] });
   }
 });
+
+test("a demoted manager keeps no notice of colleagues' messages, and a promoted one no unread of their own", async () => {
+  await sam.post('/messages', { text: 'In confidence' });
+  await enrol(noor, sam, 'manager');
+  await enrol(sam, noor, 'staff');
+  expect([await noor.noticeTitles(), await sam.items('/threads')]).toMatchObject([
+    [],
+    [{ unread: 0 }, { unread: 0 }],
+  ]);
+});
+
+test('a number added by mistake and removed signs up under its own name', async () => {
+  await noor.delete(`/team/${(await enrol(noor, { phone: '+12015550123', name: 'Theo' }, 'staff')).id}`);
+  expect((await shop.signIn('Ada', '+12015550123')).name).toBe('Ada');
+});

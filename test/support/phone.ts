@@ -29,9 +29,13 @@ export const phone = {
       };
       phone.sent.push(request);
       if (!phone.answers[call]) throw new AxiosError('Network Error');
-      const { httpStatus: status = 200, ...data } = await phone.answers[call](request);
+      const {
+        httpStatus: status = 200,
+        mediaType = 'application/json',
+        ...data
+      } = await phone.answers[call](request);
       if (status >= 400) throw new AxiosError('Refused', undefined, config, undefined, { status, data });
-      return { status, data, headers: {} };
+      return { status, data, headers: { 'content-type': mediaType } };
     };
 
     const load = (path) => jest.requireActual(`@/${path}`);

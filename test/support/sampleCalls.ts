@@ -120,7 +120,7 @@ export function sampleCalls({ shop, store, manager, staff, colleague, shopper })
       about(await flaggedEntry(), ['manager'], {
         decision: 'corrected',
         reason: 'Seen',
-        at: '2020-01-02T10:00',
+        at: new Date(Date.UTC(2020, 1, ++serial)),
       }),
     'GET /timesheets': () => ({ query: { week } }),
     'GET /timesheets/export': () => ({ query: { week } }),

@@ -25,6 +25,8 @@ create table users (
   store_id uuid references stores,
   former_store_id uuid references stores,
   left_team_at timestamptz,
+  -- A manager has added the number, but its owner has never signed in.
+  unclaimed boolean not null default false,
   created_at timestamptz not null,
   check ((role = 'shopper') = (store_id is null))
 );
@@ -66,11 +68,14 @@ create table notices (
   body text not null,
   subject text not null,
   subject_id uuid,
+  -- Someone else whose chat the notice quotes. It is never shown, and the notice goes with their account.
+  quoted_user_id uuid,
   created_at timestamptz not null,
   read_at timestamptz,
   push_due_at timestamptz,
   push_attempts integer not null default 0
 );
 create index notices_by_user on notices (user_id, seq);
+create index notices_by_quoted_user on notices (quoted_user_id) where quoted_user_id is not null;
 create index notices_unread on notices (user_id) where read_at is null;
 create index notices_to_push on notices (push_due_at) where push_due_at is not null;

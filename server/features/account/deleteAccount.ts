@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { takeTurn, type Tx } from '../../db/transact';
-import { signedOut } from '../../http/refusal';
+
 import { room } from '../../live/rooms';
-import type { Caller } from '../auth/callers';
+import { type Caller, lockCaller } from '../auth/callers';
 import { announceRequests } from '../requests/waitingShoppers';
 import { activeHolds } from '../reservations/reading';
 import { cancelForStore, releaseOf } from '../reservations/steps';
@@ -26,7 +26,7 @@ async function releaseHolds(tx: Tx, userId: string): Promise<void> {
 async function erasePersonalRecords(tx: Tx, userId: string): Promise<void> {
   const { db } = tx;
   await sql`
-    delete from notices where subject in ('thread', 'reply')
+    delete from notices where quoted_user_id = ${userId} or subject in ('thread', 'reply')
       and subject_id = any(array(select id from chat_messages where user_id = ${userId} and reported) || ${userId}::uuid)
   `.execute(db);
   announceRequests(
@@ -43,20 +43,26 @@ async function erasePersonalRecords(tx: Tx, userId: string): Promise<void> {
     where actor_id = ${userId} and reservation_id in (select id from theirs)`.execute(db);
 }
 
+/** Someone with work records keeps a row that holds only their name. */
+async function eraseProfile({ db }: Tx, id: string): Promise<void> {
+  await sql`
+    delete from users where id = ${id} and not exists (
+      select from time_entries where staff_id = ${id}
+      union all select from shifts where staff_id = ${id}
+      union all select from swap_offers where ${id} in (from_staff_id, to_staff_id)
+      union all select from staff_messages where sender_id = ${id}
+      union all select from stock_movements where actor_id = ${id})`.execute(db);
+  await db.updateTable('users').set({ phone: null }).where('id', '=', id).execute();
+}
+
 export async function deleteAccount(tx: Tx, caller: Caller): Promise<void> {
   const { id } = caller;
   if (caller.storeId) await takeTurn(tx, 'roster', caller.storeId);
-  const { storeId, formerStoreId } = await tx.db
-    .updateTable('users')
-    .set({ phone: null })
-    .where('id', '=', id)
-    .returning(['storeId', 'formerStoreId'])
-    .executeTakeFirstOrThrow(signedOut);
+  const { storeId } = await lockCaller(tx, id);
   if (storeId) await dismiss(await openRoster(tx, { id, storeId }), id);
 
   await releaseHolds(tx, id);
   await erasePersonalRecords(tx, id);
-  // Someone who has worked here keeps a row with only their name, for their time records.
-  if (!storeId && !formerStoreId) await tx.db.deleteFrom('users').where('id', '=', id).execute();
+  await eraseProfile(tx, id);
   tx.emit([room.user(id)], { type: 'disconnect' });
 }

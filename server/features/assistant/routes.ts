@@ -55,6 +55,7 @@ export const assistantRoutes: Route[] = [
         body: shortened(reply.text, 1000),
         subject: 'reply',
         subjectId: reply.id,
+        quotedUserId: call.caller?.id,
       });
       return { ...reply, reported: true };
     });

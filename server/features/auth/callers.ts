@@ -47,10 +47,10 @@ export function callerOfClockToken({ db, secrets }: Context, token: string): Pro
  * Makes one person's changes take turns, and refuses them once the account is deleted.
  * Rows are locked in this order: the person, reservations, products.
  */
-export async function lockCaller(tx: Tx, userId: string): Promise<void> {
-  await tx.db
+export function lockCaller(tx: Tx, userId: string): Promise<Pick<User, 'storeId'>> {
+  return tx.db
     .selectFrom('users')
-    .select('id')
+    .select('storeId')
     .where('id', '=', userId)
     .where('phone', 'is not', null)
     .forNoKeyUpdate()

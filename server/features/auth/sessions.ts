@@ -11,20 +11,23 @@ import { opaqueToken, type Secrets } from './secrets';
 async function findOrSignUp(
   { db, now }: Tx,
   phone: string,
-  name: string | undefined,
+  givenName: string | undefined,
 ): Promise<{ id: string }> {
   const known = await db
     .selectFrom('users')
-    .select('id')
+    .selectAll()
     .where('phone', '=', phone)
-    .forShare()
+    .forNoKeyUpdate()
     .executeTakeFirst();
-  if (known) return known;
+  if (known && !known.unclaimed) return known;
+
+  // A number that was added by mistake and removed again must not give its owner a stranger's name.
+  const name = known?.storeId ? known.name : givenName;
   if (!name) throw new Refusal('name_required', 'Tell us your name to finish signing up');
   return db
     .insertInto('users')
     .values({ phone, name, createdAt: now })
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
+    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ name, unclaimed: false }))
     .returning('id')
     .executeTakeFirstOrThrow();
 }

@@ -7,9 +7,13 @@ export type Listed = Omit<ProductRow, 'storeId' | 'version' | 'updatedAt'>;
 export class ProductIndex {
   private readonly byBarcode = new Map<string, Listed>();
   private readonly byName = new Map<string, Listed[]>();
-  private readonly claims = new Map<string, number>();
+  private readonly claims = new Map<string, Entry>();
+  private readonly rowsPerName = new Map<string, number>();
 
-  constructor(products: Listed[]) {
+  constructor(products: Listed[], entries: Entry[]) {
+    for (const key of entries.map(({ values }) => nameKeyOf(values))) {
+      this.rowsPerName.set(key, (this.rowsPerName.get(key) ?? 0) + 1);
+    }
     for (const product of products) this.add(product);
   }
 
@@ -21,12 +25,12 @@ export class ProductIndex {
     this.byName.set(key, namesakes);
   }
 
-  claim(product: Listed, row: number): void {
-    this.claims.set(product.id, row);
+  claim(product: Listed, entry: Entry): void {
+    this.claims.set(product.id, entry);
   }
 
   /** The row that has already spoken for this product. */
-  claimOn(product: Listed): number | undefined {
+  claimOn(product: Listed): Entry | undefined {
     return this.claims.get(product.id);
   }
 
@@ -35,15 +39,16 @@ export class ProductIndex {
     const scanned = values.barcode ? this.byBarcode.get(values.barcode) : undefined;
     if (scanned) return [scanned];
 
-    const namesakes = (this.byName.get(nameKeyOf(values)) ?? []).filter(
-      (it) => !values.barcode || !it.barcode,
-    );
+    const key = nameKeyOf(values);
+    const hasBarcode = (product: Listed): boolean =>
+      Boolean(product.barcode ?? this.claimOn(product)?.values.barcode);
+    const namesakes = (this.byName.get(key) ?? []).filter((it) => !values.barcode || !hasBarcode(it));
     const sameSize = namesakes.filter(({ sizeMl }) => sizeMl === (values.sizeMl ?? null));
     const withoutBarcode = sameSize.filter(({ barcode }) => !barcode);
     if (sameSize.length > 0) return withoutBarcode.length > 0 ? withoutBarcode : sameSize;
 
     // A price list with no sizes still means the products that it names.
     const namesNoSize = !values.sizeMl && !warnings.some(({ field }) => field === 'sizeMl');
-    return namesNoSize ? namesakes.filter((product) => !this.claimOn(product)) : [];
+    return namesNoSize && this.rowsPerName.get(key) === 1 ? namesakes : [];
   }
 }

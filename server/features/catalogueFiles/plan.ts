@@ -86,19 +86,19 @@ function planRow(entry: Entry, index: ProductIndex, counting: Counting | undefin
   const [match, ...others] = index.matches(entry);
   if (others.length > 0)
     return refuse('name', 'Several products have this name. Add the barcode or the size.');
-  const earlierRow = match && index.claimOn(match);
+  const earlierRow = match && index.claimOn(match)?.row;
   if (earlierRow) return refuse('name', `Row ${earlierRow} is the same product, so this row is left out.`);
 
   const verdict = match ? planUpdate(entry, match, counting) : planCreation(entry);
   const product = match ?? verdict.write?.after;
   if (product && !match) index.add(product);
-  if (product) index.claim(product, entry.row);
+  if (product) index.claim(product, entry);
   return verdict;
 }
 
 /** Decides what each row does, touching nothing. The preview and the import share it. */
 export function planImport(entries: Entry[], products: Listed[], counting: Counting | undefined): Outcome[] {
-  const index = new ProductIndex(products);
+  const index = new ProductIndex(products, entries);
   return entries.map((entry) => {
     const { errors = [], warnings = [], write } = planRow(entry, index, counting);
     return { row: entry.row, errors, warnings: [...entry.warnings, ...warnings], write };

@@ -47,7 +47,11 @@ function readCell(entry: Entry, field: ProductField, cell: string): void {
   else entry.warnings.push({ field, message: `${message} This cell is left out.` });
 }
 
-function readEntry({ number, cells }: SheetRow, fields: (ProductField | null)[]): Entry | undefined {
+function readEntry(
+  { number, cells }: SheetRow,
+  fields: (ProductField | null)[],
+  sizeUnit: string,
+): Entry | undefined {
   const filled = fields.flatMap((field, index) => {
     const cell = cells[index]?.trim();
     return field && cell ? [{ field, cell }] : [];
@@ -61,7 +65,9 @@ function readEntry({ number, cells }: SheetRow, fields: (ProductField | null)[])
       'This row has more cells than the header. Put text that holds a separator in quotation marks.';
     entry.errors.push({ field: last.field, message });
   } else {
-    for (const { field, cell } of filled) readCell(entry, field, cell);
+    for (const { field, cell } of filled) {
+      readCell(entry, field, field === 'sizeMl' && /\d$/.test(cell) ? `${cell} ${sizeUnit}` : cell);
+    }
   }
   return entry;
 }
@@ -70,16 +76,24 @@ export function nameKeyOf({ house = '', name = '' }: Entry['values']): string {
   return fold(`${house} | ${name}`);
 }
 
+function contradict(a: Entry['values'], b: Entry['values']): boolean {
+  return (['name', 'house', 'sizeMl'] as const).some(
+    (key) => a[key] && b[key] && fold(String(a[key])) !== fold(String(b[key])),
+  );
+}
+
 /** A barcode that the file gives to different products cannot say which of them it means. */
 function dropSharedBarcodes(entries: Entry[]): void {
-  const productsWith = new Map<string, Set<string>>();
+  const firstWith = new Map<string, Entry['values']>();
+  const shared = new Set<string>();
   for (const { values } of entries) {
-    if (!values.barcode || !values.name) continue;
-    const products = productsWith.get(values.barcode) ?? new Set();
-    productsWith.set(values.barcode, products.add(`${nameKeyOf(values)} | ${values.sizeMl}`));
+    if (!values.barcode) continue;
+    const first = firstWith.get(values.barcode) ?? values;
+    firstWith.set(values.barcode, first);
+    if (first !== values && contradict(first, values)) shared.add(values.barcode);
   }
   for (const { values, warnings } of entries) {
-    if (!values.barcode || (productsWith.get(values.barcode)?.size ?? 0) < 2) continue;
+    if (!values.barcode || !shared.has(values.barcode)) continue;
     const message = `The file gives ${values.barcode} to several different products. This cell is left out.`;
     warnings.push({ field: 'barcode', message });
     delete values.barcode;
@@ -87,9 +101,10 @@ function dropSharedBarcodes(entries: Entry[]): void {
 }
 
 export async function readEntries(sheet: Sheet, fields: (ProductField | null)[]): Promise<Entry[]> {
+  const sizeUnit = /\b(oz|cl|g|grams)\b/i.exec(sheet.headers[fields.indexOf('sizeMl')] ?? '')?.[0] ?? 'ml';
   const entries: Entry[] = [];
   for (const [index, row] of sheet.rows.entries()) {
-    const entry = readEntry(row, fields);
+    const entry = readEntry(row, fields, sizeUnit);
     if (entry) entries.push(entry);
     if (index % ROWS_BETWEEN_PAUSES === 0) await letOthersRun();
   }

@@ -59,6 +59,15 @@ function tooLarge(limit: string): Refusal {
   return new Refusal('too_large', `A file can have at most ${limit}. Split it and import each part`);
 }
 
+function unclosedQuote(row: number): Refusal {
+  return invalid('file', `Row ${row} opens a quotation mark that is never closed`);
+}
+
+/** An unclosed quotation mark runs on to the next one, and stays in the cell. A meant one is doubled in the file. */
+function hasSwallowedRows(cell: string, file: Buffer): boolean {
+  return cell.startsWith('"') && /[\r\n]/.test(cell) && !file.includes(cell.replaceAll('"', '""'));
+}
+
 async function readRows(file: Buffer, delimiter: string, headerNumber: number): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
   let number = headerNumber;
@@ -66,6 +75,7 @@ async function readRows(file: Buffer, delimiter: string, headerNumber: number): 
   try {
     for await (const cells of parser as AsyncIterable<string[]>) {
       number += 1;
+      if (cells.some((cell) => hasSwallowedRows(cell, file))) throw unclosedQuote(number);
       if (cells.some(Boolean)) rows.push({ number, cells });
       // Empty rows do not count towards the limit, but there must be an end to them too.
       if (rows.length > IMPORT_LIMITS.rows || number > 5 * IMPORT_LIMITS.rows) {
@@ -74,7 +84,7 @@ async function readRows(file: Buffer, delimiter: string, headerNumber: number): 
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw invalid('file', `Row ${parser.info.records + 1} opens a quotation mark that is never closed`);
+    throw unclosedQuote(parser.info.records + 1);
   }
   return rows;
 }

@@ -13,7 +13,7 @@ async function endOfShift({ db }: Tx, { first }: Stretch<TimeEntry>): Promise<st
 }
 
 /** If a stretch has no end, offers the managers a clock-out to accept or correct. Each stretch is looked at once. */
-async function suggestClockOut(
+export async function suggestClockOut(
   tx: Tx,
   clockIn: ClockIn,
   flag: 'missing_clock_out' | 'left_team',

@@ -36,9 +36,11 @@ async function employerAt(
     .where('id', '=', staffId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(signedOut);
-  const grace = storeId ? 0 : CLOCK.longestStretch;
-  if (event.queued && formerStoreId && leftTeamAt && elapsed(leftTeamAt, event.at) <= grace) {
-    return { storeId: formerStoreId, hasLeft: true };
+  if (event.queued && formerStoreId && leftTeamAt) {
+    const hasMovedOn =
+      storeId && (event.type === 'clock_in' || (await latestStretch(db, { staffId, storeId }, event.at)));
+    const grace = hasMovedOn ? 0 : CLOCK.longestStretch;
+    if (elapsed(leftTeamAt, event.at) <= grace) return { storeId: formerStoreId, hasLeft: true };
   }
   if (!storeId) throw teamOnly();
   return { storeId, hasLeft: false };

@@ -1,7 +1,7 @@
-import { CLOCK, hasEnded, type Punch, stateOf, stretchesOf } from '@heartnote/domain/clock';
+import { CLOCK, hasEnded, stretchesOf } from '@heartnote/domain/clock';
 import type { ParsedInputOf } from '@heartnote/domain/contracts/endpoint';
 import type { reviewEntry, TimeEntry } from '@heartnote/domain/contracts/timeEntries';
-import { DAY, elapsed } from '@heartnote/domain/durations';
+import { elapsed } from '@heartnote/domain/durations';
 import { awaitsReview } from '@heartnote/domain/timeReview';
 import type { Tx } from '../../db/transact';
 import { found, invalid, Refusal } from '../../http/refusal';
@@ -10,36 +10,19 @@ import { notify } from '../notices/notify';
 import { inStoreTime } from '../stores/calendar';
 import { readStore } from '../stores/readStore';
 import { announceEntry, describeEntry, entriesOf, inOrderFrom, lockWorker, saveEntry } from './entries';
+import { fitsAt } from './fits';
+import { suggestClockOut } from './openStretches';
 
 type Review = ParsedInputOf<typeof reviewEntry>['body'];
-
-function punchesInUse(punches: Punch[]): Punch[] {
-  return stretchesOf(punches).flatMap((stretch) => stretch.punches);
-}
-
-/** Whether counting `punch` in place of `entry` makes sense, and takes no hours from another stretch. */
-function fits(punch: Punch, entry: TimeEntry, counted: TimeEntry[], now: Date): boolean {
-  const others = counted.filter(({ id }) => id !== entry.id);
-  const changed = [...others, punch];
-  const stretch = stretchesOf(changed).find(({ punches }) => punches.includes(punch));
-  if (!stretch || elapsed(stretch.first.at, stretch.last.at) > DAY) return false;
-  if (entry.counted && punchesInUse(changed).length < punchesInUse(counted).length) return false;
-  if (punch.type !== 'clock_in') return true;
-
-  const before = stretchesOf(counted).findLast(({ first }) => first.id !== entry.id && first.at <= punch.at);
-  if (!before) return true;
-  return before.last.at <= punch.at && (hasEnded(before) || stateOf(before, now) === 'off');
-}
 
 async function checkCanCount(tx: Tx, entry: TimeEntry, at: string): Promise<void> {
   if (elapsed(tx.now, at) > CLOCK.furthestAhead) {
     throw new Refusal('wrong_state', 'That time has not come yet. Correct it to when it happened');
   }
   const earliest = at < entry.at ? at : entry.at;
-  const counted = await inOrderFrom(entriesOf(tx.db, entry), earliest).where('counted', '=', true).execute();
-  if (!fits({ type: entry.type, at }, entry, counted, tx.now)) {
+  if (!fitsAt(at, entry, await inOrderFrom(entriesOf(tx.db, entry), earliest).execute())) {
     const message =
-      'That time does not fit the entries around it. Review any earlier entry first, or correct the time';
+      'That does not fit the entries around it. Review earlier ones first, or dismiss it and correct the one that counts';
     throw new Refusal('wrong_state', message);
   }
 }
@@ -59,6 +42,28 @@ async function addCorrection(tx: Tx, entry: TimeEntry, typedAt: string | undefin
     flags: [],
     correctsId: entry.id,
   });
+}
+
+/** A dismissed clock-in takes its whole stretch with it. A dismissed clock-out leaves a stretch that needs another. */
+async function settleStretchOf(tx: Tx, dismissed: TimeEntry, review: TimeEntry['review']): Promise<void> {
+  const nearby = await inOrderFrom(entriesOf(tx.db, dismissed), dismissed.at).execute();
+  const isDismissed = ({ id }: TimeEntry): boolean => id === dismissed.id;
+  const stretch = stretchesOf(nearby.filter((it) => it.counted || isDismissed(it))).find(({ punches }) =>
+    punches.some(isDismissed),
+  );
+  if (!stretch) return;
+
+  const entries = tx.db.updateTable('timeEntries');
+  if (isDismissed(stretch.first)) {
+    const ids = stretch.punches.map(({ id }) => id);
+    await entries
+      .set({ counted: false, review: JSON.stringify(review) })
+      .where('id', 'in', ids)
+      .execute();
+  } else if (isDismissed(stretch.last) && hasEnded(stretch)) {
+    await entries.set({ checkAt: tx.now }).where('id', '=', stretch.first.id).execute();
+    await suggestClockOut(tx, stretch.first, 'missing_clock_out');
+  }
 }
 
 /** The original always stays; a correction is a new entry that counts in its place. */
@@ -84,6 +89,7 @@ export async function reviewTimeEntry(
     .where('id', '=', id)
     .execute();
 
+  if (decision === 'dismissed' && entry.counted) await settleStretchOf(tx, entry, review);
   announceEntry(tx, entry);
   const changesNothing = counted && entry.counted;
   if (!changesNothing && entry.staffId !== manager.id) {

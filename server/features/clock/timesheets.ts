@@ -76,12 +76,13 @@ export function timesheetsAsCsv(timesheets: Timesheet[], week: Day): string {
   const days = daysOfWeek(week);
   const inHours = (ms: number): string => (ms / HOUR).toFixed(2);
   return toCsv([
-    ['Name', ...days, 'Total hours', 'Entries to review'],
+    ['Name', ...days, 'Total hours', 'Entries to review', 'Missing clock-outs'],
     ...timesheets.map(({ staffName, stretches, workedMs, entries }) => [
       staffName,
       ...days.map((day) => inHours(totalWorked(stretches.filter((stretch) => stretch.day === day)))),
       inHours(workedMs),
       entries.filter(awaitsReview).length,
+      stretches.filter(({ end }) => !end).length,
     ]),
   ]);
 }

@@ -18,7 +18,7 @@ export const messageRoutes: Route[] = [
     return { items: items.reverse(), next, unread: unread.length };
   }),
 
-  route(listThreads, async ({ db }, { caller }) => ({ items: await inboxOf(db, caller.storeId) })),
+  route(listThreads, async ({ db }, { caller }) => ({ items: await inboxOf(db, caller) })),
 
   route(markThreadRead, async (context, { caller, params }) => {
     await transact(context, async (tx) => markRead(tx, await openConversation(tx.db, caller, params.id)));

@@ -102,11 +102,11 @@ export async function markRead(tx: Tx, conversation: Conversation): Promise<void
 }
 
 /** Every staff member has a thread. A manager or a former member has one only if it holds messages. */
-export async function inboxOf(db: Db, storeId: string): Promise<Thread[]> {
+export async function inboxOf(db: Db, { id: readerId, storeId }: Writer): Promise<Thread[]> {
   const inThread = sql`staff_messages m where m.thread_id = users.id and m.store_id = ${storeId}`;
   const { rows } = await sql<Thread>`
     select users.id, name, store_id is not distinct from ${storeId} as on_team, last.text as last_text, last.at as last_at,
-      (select count(*) from ${inThread} and read_at is null and sender_id = thread_id) as unread
+      (select count(*) from ${inThread} and read_at is null and (sender_id = thread_id) = (thread_id <> ${readerId})) as unread
     from users left join lateral (select text, at from ${inThread} order by seq desc limit 1) last on true
     where (store_id = ${storeId} or former_store_id = ${storeId})
       and (last.at is not null or (store_id = ${storeId} and role = 'staff'))

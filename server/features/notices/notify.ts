@@ -8,6 +8,7 @@ export interface NoticeText {
   body: string;
   subject: NoticeSubject;
   subjectId?: string;
+  quotedUserId?: string;
 }
 
 export interface AddressedNotice extends NoticeText {
@@ -20,12 +21,12 @@ export async function notify(tx: Tx, notices: AddressedNotice[]): Promise<void> 
   if (notices.length === 0) return;
   const column = (key: keyof AddressedNotice): unknown[] => notices.map((notice) => notice[key]);
   const { rows } = await sql<{ id: string; userId: string }>`
-    insert into notices (user_id, title, body, subject, subject_id, created_at, push_due_at)
+    insert into notices (user_id, title, body, subject, subject_id, quoted_user_id, created_at, push_due_at)
     select notice.*, ${tx.now}, ${tx.now}
     from unnest(
       ${column('userId')}::uuid[], ${column('title')}::text[], ${column('body')}::text[],
-      ${column('subject')}::text[], ${column('subjectId')}::uuid[]
-    ) as notice (user_id, title, body, subject, subject_id)
+      ${column('subject')}::text[], ${column('subjectId')}::uuid[], ${column('quotedUserId')}::uuid[]
+    ) as notice (user_id, title, body, subject, subject_id, quoted_user_id)
     join users on users.id = notice.user_id and users.phone is not null
     for key share of users
     returning id, user_id`.execute(tx.db);
@@ -53,4 +54,13 @@ export async function managerIdsOf({ db }: Tx, storeId: string): Promise<string[
     .where('role', '=', 'manager')
     .execute();
   return managers.map(({ id }) => id);
+}
+
+/** For when someone loses a role: those notices quote colleagues' messages and hours. */
+export async function withdrawTeamNotices({ db }: Tx, userId: string): Promise<void> {
+  await db
+    .deleteFrom('notices')
+    .where('userId', '=', userId)
+    .where('subject', 'not in', ['reservation', 'product'])
+    .execute();
 }

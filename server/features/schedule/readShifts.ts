@@ -38,20 +38,24 @@ export async function readShift({ db, store }: Roster, id: string): Promise<Shif
 /** The person's shift that a slot would run into, leaving out the one that it replaces. */
 export function findOverlap(
   db: Db,
-  { staffId, start, end }: Slot,
+  { staffId, start, end, ignoresDrafts }: Slot & { ignoresDrafts?: boolean },
   replacing?: string,
 ): Promise<Shift | undefined> {
   return db
     .selectFrom('shifts')
     .selectAll()
     .select(staffName)
-    .where('staffId', '=', staffId)
+    .where((where) => where.and({ staffId, published: ignoresDrafts || undefined }))
     .where(sql<boolean>`tstzrange(start, "end") && tstzrange(${start}, ${end})`)
     .where('id', 'is distinct from', replacing ?? null)
     .executeTakeFirst();
 }
 
-export async function checkNoOverlap({ db, store }: Roster, slot: Slot, replacing?: string): Promise<void> {
+export async function checkNoOverlap(
+  { db, store }: Roster,
+  slot: Parameters<typeof findOverlap>[1],
+  replacing?: string,
+): Promise<void> {
   const other = await findOverlap(db, slot, replacing);
   if (!other) return;
   const when = formatDayAndRange(other, store.timezone);

@@ -95,10 +95,19 @@ export async function removeFutureShifts(
   roster: Roster,
   member: { id: string; name: string },
 ): Promise<void> {
+  const now = roster.now.toISOString();
+  // A running shift ends now, or it would keep another branch from scheduling them.
+  await roster.db
+    .updateTable('shifts')
+    .set({ end: now })
+    .where('staffId', '=', member.id)
+    .where('start', '<', now)
+    .where('end', '>', now)
+    .execute();
   const removed = await roster.db
     .deleteFrom('shifts')
     .where('staffId', '=', member.id)
-    .where('start', '>', roster.now.toISOString())
+    .where('start', '>=', now)
     .returning('id')
     .execute();
   await cancelOffersFor(

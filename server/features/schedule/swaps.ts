@@ -24,9 +24,19 @@ function checkNotStarted({ now }: Roster, { fromShift, toShift }: Exchange): voi
 }
 
 /** Each person must be free for the shift that they take, leaving out the one that they give. */
-async function checkBothAreFree(roster: Roster, offer: Exchange): Promise<void> {
-  await checkNoOverlap(roster, { ...offer.toShift, staffId: offer.fromStaffId }, offer.fromShiftId);
-  await checkNoOverlap(roster, { ...offer.fromShift, staffId: offer.toStaffId }, offer.toShiftId);
+async function checkBothAreFree(roster: Roster, offer: Exchange, step?: SwapStep): Promise<void> {
+  // Staff must not learn of drafts, so only the manager's step is held up by one.
+  const ignoresDrafts = step !== 'approve';
+  await checkNoOverlap(
+    roster,
+    { ...offer.toShift, staffId: offer.fromStaffId, ignoresDrafts },
+    offer.fromShiftId,
+  );
+  await checkNoOverlap(
+    roster,
+    { ...offer.fromShift, staffId: offer.toStaffId, ignoresDrafts },
+    offer.toShiftId,
+  );
 }
 
 function findOffer({ db, store }: Roster, id: string): Promise<SwapOffer | undefined> {
@@ -115,7 +125,7 @@ export async function advanceOffer(
   }
   if (step === 'accept' || step === 'approve') {
     checkNotStarted(roster, offer);
-    await checkBothAreFree(roster, offer);
+    await checkBothAreFree(roster, offer, step);
   }
 
   await db.updateTable('swapOffers').set({ status }).where('id', '=', id).execute();

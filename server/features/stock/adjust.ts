@@ -30,13 +30,21 @@ function lockChosenHolds({ db }: Tx, { productId, cancelReservationIds }: Change
     .execute();
 }
 
-async function wasRecorded({ db }: Tx, productId: string, clientId: string): Promise<boolean> {
-  const movement = await db
+/** Whether this change has arrived before. One that was altered between tries must not pass for saved. */
+async function isRepeat(
+  { db }: Tx,
+  { id, productId, reason, qty, expectedOnHand = 0 }: Change,
+): Promise<boolean> {
+  if (!id) return false;
+  const earlier = await db
     .selectFrom('stockMovements')
-    .select('id')
-    .where((where) => where.and({ productId, clientId }))
+    .select('onHandChange')
+    .where((where) => where.and({ productId, clientId: id }))
     .executeTakeFirst();
-  return movement !== undefined;
+  if (earlier && earlier.onHandChange !== onHandAfter(expectedOnHand, reason, qty) - expectedOnHand) {
+    throw new Refusal('stale_count', 'Your first try was saved after all. Close this and check the history');
+  }
+  return earlier !== undefined;
 }
 
 async function belowReserved(
@@ -64,7 +72,7 @@ export async function adjust(tx: Tx, change: Change): Promise<void> {
   const { id: clientId, productId, actorId, reason, qty, expectedOnHand } = change;
   const chosen = await lockChosenHolds(tx, change);
   const { onHand, reserved } = await lockProduct(tx, productId);
-  if (clientId && (await wasRecorded(tx, productId, clientId))) return;
+  if (await isRepeat(tx, change)) return;
   if (reason === 'count' && expectedOnHand !== onHand) {
     throw new Refusal('stale_count', `Stock changed to ${onHand} while you counted. Check the shelf again`, {
       onHand,

@@ -1,6 +1,7 @@
 import type { TeamMember } from '@heartnote/domain/contracts/team';
 import { found } from '../../http/refusal';
 import { flagOpenStretch } from '../clock/openStretches';
+import { withdrawTeamNotices } from '../notices/notify';
 import type { Roster } from '../schedule/roster';
 import { removeFutureShifts } from '../schedule/shifts';
 import { finishChange, teamOf } from './membership';
@@ -17,12 +18,7 @@ export async function dismiss(roster: Roster, userId: string): Promise<TeamMembe
     .execute();
   await finishChange(roster, store.id, userId);
 
-  // Their notices quote colleagues' messages and hours.
-  await db
-    .deleteFrom('notices')
-    .where('userId', '=', userId)
-    .where('subject', 'not in', ['reservation', 'product'])
-    .execute();
+  await withdrawTeamNotices(roster, userId);
   await removeFutureShifts(roster, member);
   await flagOpenStretch(roster, { staffId: userId, storeId: store.id });
   return { ...member, ...asShopper };

@@ -5,7 +5,7 @@ import type { Tables } from '../../db/tables';
 import { takeTurn, type Tx } from '../../db/transact';
 import { Refusal } from '../../http/refusal';
 import { room } from '../../live/rooms';
-import { managerIdsOf } from '../notices/notify';
+import { managerIdsOf, withdrawTeamNotices } from '../notices/notify';
 
 export function teamOf(db: Db, storeId: string): SelectQueryBuilder<Tables, 'users', TeamMember> {
   return db.selectFrom('users').selectAll().where('storeId', '=', storeId).$narrowType<{ phone: NotNull }>();
@@ -27,9 +27,10 @@ export async function enrol(
   { phone, name, role }: Pick<TeamMember, 'phone' | 'name' | 'role'>,
 ): Promise<TeamMember> {
   await takeTurn(tx, 'roster', storeId);
+  const managersBefore = await managerIdsOf(tx, storeId);
   const member = await tx.db
     .insertInto('users')
-    .values({ phone, name, role, storeId, createdAt: tx.now })
+    .values({ phone, name, role, storeId, unclaimed: true, createdAt: tx.now })
     .onConflict((conflict) =>
       conflict
         .column('phone')
@@ -41,5 +42,6 @@ export async function enrol(
       () => new Refusal('other_store', "That number is on another store's team", { field: 'phone' }),
     );
   await finishChange(tx, storeId, member.id);
+  if (role === 'staff' && managersBefore.includes(member.id)) await withdrawTeamNotices(tx, member.id);
   return { ...member, phone };
 }
