@@ -10,6 +10,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LockScreen } from '@/components/account/LockScreen';
 import { RootStack } from '@/components/layout/RootStack';
+import { ShelfKeeper } from '@/components/layout/ShelfKeeper';
 import { Toasts } from '@/components/ui/Toasts';
 import { colors, size } from '@/constants/theme';
 import { queryClient } from '@/services/cache/queryClient';
@@ -34,12 +35,12 @@ export default function AppFrame(): ReactElement | null {
     if (isReady) hideSplash();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <QueryClientProvider client={queryClient}>
+      {phase === 'open' && <ShelfKeeper />}
       <StatusBar style="dark" />
       <View style={styles.surround}>
-        <View style={styles.column}>{phase === 'locked' ? <LockScreen /> : <RootStack />}</View>
+        <View style={styles.column}>{isReady && (phase === 'locked' ? <LockScreen /> : <RootStack />)}</View>
       </View>
       <Toasts />
     </QueryClientProvider>

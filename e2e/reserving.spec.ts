@@ -1,4 +1,5 @@
 import { HOUR } from '@heartnote/domain/durations';
+import { asCsv, generateCatalogue } from '../test/support/generatedCatalogue';
 import { signInByCode } from './support/hands';
 import { expect, loseNextReply, test, withoutSocket } from './support/journey';
 
@@ -185,6 +186,30 @@ test('search forgives a slip, filters narrow, and the chosen store is remembered
   await phone.open('South');
   await phone.page.reload();
   await phone.sees('South', '€128');
+});
+
+test('a long shelf draws only what is in view, keeps its place under a product, and starts a search at the top', async ({
+  store,
+  phoneOf,
+}) => {
+  await store.manager.post('/products/import', asCsv(generateCatalogue(600)));
+  const phone = await phoneOf(null, '/shop');
+  const tileAt = (y) =>
+    phone.page.evaluate((top) => document.elementFromPoint(100, top).closest('button')?.textContent, y);
+  await phone.sees('In stock');
+  await phone.page.mouse.move(100, 400);
+  await phone.page.mouse.wheel(0, 9000);
+  await expect.poll(() => tileAt(400)).toMatch(/Été/);
+  const opened = await tileAt(400);
+
+  await phone.page.mouse.click(100, 400);
+  await phone.sees('Similar, in stock');
+  await phone.tap('Back');
+  await expect.poll(() => tileAt(400)).toBe(opened);
+  expect(await phone.page.locator('svg').count()).toBeLessThan(60);
+
+  await phone.type({ 'Name, house or note': 'woody' });
+  await expect.poll(() => tileAt(250)).toMatch(/Distant.*Woody/);
 });
 
 test('staff find holds, hand over fewer, cancel with a reason and put back', async ({

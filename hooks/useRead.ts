@@ -1,5 +1,5 @@
 import type { Paged } from '@heartnote/domain/contracts/fields';
-import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Cause } from '@/services/cache/queryClient';
 
@@ -17,8 +17,8 @@ interface ReadOptions {
   refreshOn?: Cause[];
   offline?: boolean;
   enabled?: boolean;
-  /** Goes on showing the last key's data while the next loads. */
-  keepPrevious?: boolean;
+  /** Skips the comparison that keeps unchanged parts identical, for data too large to walk on each change. */
+  large?: boolean;
 }
 
 interface SharedOptions {
@@ -26,22 +26,16 @@ interface SharedOptions {
   enabled: boolean;
   meta: Pick<ReadOptions, 'refreshOn' | 'offline'>;
   gcTime?: number;
-  placeholderData?: typeof keepPreviousData;
+  structuralSharing: boolean;
 }
 
-function sharedOptions({
-  key,
-  refreshOn,
-  offline,
-  enabled = true,
-  keepPrevious,
-}: ReadOptions): SharedOptions {
+function sharedOptions({ key, refreshOn, offline, enabled = true, large }: ReadOptions): SharedOptions {
   return {
     queryKey: key,
     enabled,
     meta: { refreshOn, offline },
     ...(offline && { gcTime: Infinity }),
-    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    structuralSharing: !large,
   };
 }
 

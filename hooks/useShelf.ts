@@ -37,8 +37,15 @@ export function useShelf(storeId: string): Read<Shelf> {
       fetch: () => fetchCatalogue(storeId, queryClient.getQueryData<Catalogue>(catalogueKey)),
       refreshOn: ['catalogue'],
       offline: true,
+      large: true,
     }),
-    useRead({ key: levelsKey, fetch: () => fetchLevels(storeId), refreshOn: ['catalogue'], offline: true }),
+    useRead({
+      key: levelsKey,
+      fetch: () => fetchLevels(storeId),
+      refreshOn: ['catalogue'],
+      offline: true,
+      large: true,
+    }),
   );
   const updatedAt = new Date(queryClient.getQueryState(levelsKey)?.dataUpdatedAt ?? 0);
   return { ...read, data: read.data && { perfumes: read.data[0].perfumes, levels: read.data[1], updatedAt } };

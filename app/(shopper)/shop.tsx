@@ -1,4 +1,4 @@
-import { browse, familiesIn, NO_FILTER, searchIndexOf } from '@heartnote/domain/catalogue';
+import { browse, familiesIn, NO_FILTER } from '@heartnote/domain/catalogue';
 import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Page } from '@/components/layout/Page';
 import { FamilyStrip } from '@/components/shop/FamilyStrip';
@@ -17,10 +17,10 @@ export default function Shop(): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const [isRefining, setRefining] = useState(false);
 
-  const query = useDeferredValue(typed);
+  const [query, applied] = [useDeferredValue(typed), useDeferredValue(filter)];
   const found = useMemo(
-    () => browse(perfumes, query, filter, (perfume) => availableOf({ levels }, perfume) > 0),
-    [perfumes, levels, query, filter],
+    () => browse(perfumes, query, applied, (perfume) => availableOf({ levels }, perfume) > 0),
+    [perfumes, levels, query, applied],
   );
   const showAll = useCallback(() => {
     setTyped('');
@@ -29,12 +29,7 @@ export default function Shop(): ReactElement {
 
   const isRefined = filter.notes.length > 0 || filter.inStockOnly || filter.sort !== NO_FILTER.sort;
   const search = (
-    <SearchField
-      placeholder="Name, house or note"
-      value={typed}
-      onChange={setTyped}
-      onFocus={() => setTimeout(() => searchIndexOf(perfumes), 50)}
-    >
+    <SearchField placeholder="Name, house or note" value={typed} onChange={setTyped}>
       <IconButton
         square
         label={isRefined ? 'Filters, in use' : 'Filters'}
@@ -51,7 +46,7 @@ export default function Shop(): ReactElement {
         chosen={filter.families}
         onChoose={(families) => setFilter({ ...filter, families })}
       />
-      <ShelfGrid found={found} onShowAll={showAll} />
+      <ShelfGrid found={found} selection={JSON.stringify([query, applied])} onShowAll={showAll} />
       {isRefining && (
         <RefineSheet
           perfumes={perfumes}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useDeferredValue } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
@@ -57,6 +57,8 @@ function Heading({ title, subtitle, back, actions }: Omit<Props, 'children'>): R
 
 export function Page({ toolbar, footer, offlineNote, children, ...heading }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  // The heading answers the tap that opened the page, and the content follows in the next frame.
+  const isOpen = useDeferredValue(true, heading.back === undefined);
   return (
     <View style={[styles.page, { paddingBottom: use(AboveTabBar) ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
@@ -67,7 +69,7 @@ export function Page({ toolbar, footer, offlineNote, children, ...heading }: Pro
             {toolbar}
           </Column>
         ) : null}
-        <Column grow>{children}</Column>
+        <Column grow>{isOpen && children}</Column>
         {footer ? (
           <Column gap="sm" style={styles.footer}>
             {footer}

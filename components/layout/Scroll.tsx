@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useDevice';
@@ -46,6 +46,8 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'numColumns' | 'get
   render: (item: Item, index: number) => ReactNode;
   header?: ReactNode;
   empty?: ReactElement;
+  /** What the items were chosen by. When it changes, the list starts again from the top. */
+  selection?: string;
 }
 
 /** For content that can grow long: only what is in view is drawn, and older pages load at the end. */
@@ -56,12 +58,16 @@ export function LongList<Item>({
   render,
   header,
   empty,
+  selection,
   ...rest
 }: ListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
   return (
     <FlashList
       {...rest}
       {...useScrolling(source)}
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={styles.cell}>{render(item, index)}</View>}

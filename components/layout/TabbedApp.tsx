@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WaitingCount } from '@/components/ui/Capsule';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -23,6 +23,18 @@ interface Props {
 }
 
 function Bar({ tabs, state, navigation, insets }: Props & BottomTabBarProps): ReactElement {
+  // Once the first screen is up, the others are drawn unseen, one by one, so that a tap only has to show them.
+  const prepare = useEffectEvent((index: number) => {
+    const route = state.routes[index];
+    if (route && index !== state.index) navigation.preload(route.name);
+  });
+  const count = state.routes.length;
+  useEffect(() => {
+    const timers = Array.from({ length: count }, (_, index) =>
+      setTimeout(() => prepare(index), 1200 + 400 * index),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [count]);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {

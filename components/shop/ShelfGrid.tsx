@@ -30,9 +30,11 @@ function ReadyBanner({ hold }: { hold: Reservation }): ReactElement {
 /** Memoised, so that a keystroke shows in the search field before the grid is redrawn. */
 export const ShelfGrid = memo(function ShelfGrid({
   found,
+  selection,
   onShowAll,
 }: {
   found: Perfume[];
+  selection: string;
   onShowAll: () => void;
 }): ReactElement {
   const { id, currency } = useStore();
@@ -45,6 +47,7 @@ export const ShelfGrid = memo(function ShelfGrid({
         <LongList
           source={read}
           items={found}
+          selection={selection}
           keyOf={idOf}
           numColumns={columns}
           header={ready && <ReadyBanner hold={ready} />}

@@ -10,12 +10,12 @@ interface Props {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
-  onFocus?: () => void;
+
   /** A button beside the field. */
   children?: ReactNode;
 }
 
-export function SearchField({ placeholder, value, onChange, onFocus, children }: Props): ReactElement {
+export function SearchField({ placeholder, value, onChange, children }: Props): ReactElement {
   const [isFocused, setFocused] = useState(false);
   return (
     <Row align="stretch">
@@ -28,10 +28,7 @@ export function SearchField({ placeholder, value, onChange, onFocus, children }:
           placeholderTextColor={colors.hint}
           value={value}
           onChangeText={onChange}
-          onFocus={() => {
-            setFocused(true);
-            onFocus?.();
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           maxLength={100}
           autoCapitalize="none"

@@ -54,9 +54,20 @@ async function serveDecoderLocally(): Promise<void> {
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderFile).uri } });
 }
 
+/**
+ * A phone keeps a covered screen laid out. The browser's stack collapses it instead,
+ * whereupon a long list loses its place and draws every item in trying to fill no height.
+ */
+function keepCoveredScreensLaidOut(): void {
+  const textContent =
+    '[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
 /** Stand-ins for what a browser lacks. */
 export function browserServices(): Omit<DevicePorts, 'apiUrl' | 'clock'> {
   void serveDecoderLocally();
+  keepCoveredScreensLaidOut();
   return {
     keychain,
     biometrics,

@@ -16,7 +16,8 @@ import { queryClient, type Scope, SCOPES } from './queryClient';
 /** Change this when the shape of a saved query changes; older copies are then dropped. */
 const FORMAT = '1';
 const KEPT_FOR = 30 * DAY;
-const SAVE_DELAY = 250;
+/** Saving waits until the screen has shown the change. */
+const SAVE_DELAY: Record<Scope, number> = { catalogue: 2500, public: 250, account: 250 };
 
 /** Android gives an app 6 MB in all, and the clock queue must always find room. */
 const MAX_BYTES: Record<Scope, number> = { catalogue: 3_300_000, public: 900_000, account: 1_100_000 };
@@ -42,7 +43,7 @@ function persisterFor(scope: Scope): Persister {
   return createAsyncStoragePersister({
     key: `heartnote.cache.${scope}`,
     storage: chunkedStorage(MAX_BYTES[scope]),
-    throttleTime: SAVE_DELAY,
+    throttleTime: SAVE_DELAY[scope],
     retry(attempt) {
       if (attempt.errorCount === 1 && !(attempt.error instanceof RangeError)) reportFault(attempt.error);
       return withoutDescriptions(attempt.persistedClient) ?? removeOldestQuery(attempt);
@@ -105,8 +106,7 @@ export function keepOfflineCopy(): void {
       savedCatalogues.add(catalogue);
     }
     due.add(scope);
-    // After the screen has shown the change.
-    setTimeout(() => due.delete(scope) && inBackground(saveOfflineCopy(scope)), SAVE_DELAY);
+    setTimeout(() => due.delete(scope) && inBackground(saveOfflineCopy(scope)), SAVE_DELAY[scope]);
   });
 }
 

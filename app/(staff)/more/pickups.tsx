@@ -77,7 +77,7 @@ export default function Pickups(): ReactElement {
       <Loaded read={queue} bones="cards">
         {({ items }) => (
           <LongList
-            key={query ? 'search' : lane}
+            selection={query || lane}
             source={query || lane === 'done' ? matches : { refetch: queue.refetch }}
             // The queue on the phone answers at once, and offline; the server's answer adds older holds.
             items={

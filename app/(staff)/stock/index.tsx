@@ -59,6 +59,7 @@ const StockList = memo(function StockList({ query }: { query: string }): ReactEl
               />
             }
             items={views[view]}
+            selection={query}
             keyOf={idOf}
             render={(perfume) => <StockRow perfume={perfume} level={shelf.levels[perfume.id]} />}
             empty={
