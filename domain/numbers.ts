@@ -4,6 +4,7 @@ export type NumberReading = { value: number } | { problem: string };
 
 const PLAIN = /^(\d*)(?:[.,](\d+))?$/;
 const GROUPED = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
+export const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d{1,2}$/i;
 const AMBIGUOUS = /^([1-9]\d{0,2})[.,](\d{3})$/;
 
 /** Reads 1250, 1,250.00, 1.250,00 and 1 250,00 alike. "1,250" could be either of two numbers, so it is refused. */
@@ -13,6 +14,7 @@ export function readNumber(typed: string): NumberReading {
     .replace('\u066b', '.');
   if (/^[-−(]|[-−]$/.test(compact) && /\d/.test(compact)) return { problem: 'Cannot be negative' };
 
+  if (SCIENTIFIC_NOTATION.test(compact)) return { value: Number(compact.replace(',', '.')) };
   const [, before, after] = AMBIGUOUS.exec(compact) ?? [];
   if (before) {
     return {

@@ -1,5 +1,6 @@
 import { HOUR } from '@heartnote/domain/durations';
 import { asCsv, generateCatalogue } from '../test/support/generatedCatalogue';
+import { spawnServer } from '../test/support/serverProcess';
 import { signInByCode } from './support/hands';
 import { expect, loseNextReply, test, withoutSocket } from './support/journey';
 
@@ -71,6 +72,33 @@ for (const [how, prepare] of [['over the socket'], ['with the socket down', with
     await guest.sees('In stock · 4 left');
   });
 }
+
+test('the app catches up by itself after the server is killed, and after the database is cut', async ({
+  shop,
+  store,
+  lena,
+  phoneOf,
+}) => {
+  const product = await store.addProduct({ onHand: 3 });
+  const settings = { DATABASE_URL: shop.database.url };
+  let server = await spawnServer(settings);
+  try {
+    const phone = await phoneOf(lena, `/product/${product.id}`, { apiUrl: server.url });
+    await phone.sees('Low · 3 left');
+    await server.stop('SIGKILL');
+    await lena.reserve(product);
+    server = await spawnServer({ ...settings, PORT: new URL(server.url).port });
+    await phone.sees('Low · 2 left');
+
+    await shop.database.cutConnections();
+    await expect(() => lena.reserve(product)).toPass();
+    await phone.sees('Low · 1 left');
+    await phone.tap('Reserve · $128');
+    await phone.sees('Reserved');
+  } finally {
+    await server.stop();
+  }
+});
 
 test('a guest who signs in to reserve returns to the product and the quantity', async ({
   shop,

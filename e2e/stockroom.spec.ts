@@ -74,7 +74,7 @@ test("the scanner reads a pass from the shopper's own screen", async ({
   const product = await store.addProduct();
   const [hold] = [await lena.reserve(product), await (await shop.signIn('Omar Reyes')).reserve(product)];
   const shopper = await phoneOf(lena, `/reservation/${hold.id}`);
-  rig.showToCamera(await shopper.page.getByRole('img', { name: 'QR code' }).screenshot());
+  rig.showToCamera(await shopper.page.getByRole('img', { name: 'QR code' }).screenshot(), 20);
 
   const counter = await phoneOf(sam, '/more/pickups', withCamera);
   await counter.tap('Scan');

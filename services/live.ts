@@ -6,6 +6,7 @@ import { useAccount } from '@/stores/account';
 import { dependsOn, refreshWhere } from './cache/queryClient';
 import { applyLevel } from './cache/stockLevels';
 import { device } from './device/ports';
+import { inBackground } from './faults';
 import { adoptProfile } from './session';
 
 const POLL_WHILE_DOWN = 3 * SECOND;
@@ -14,6 +15,11 @@ const POLL_WHILE_UP = 2 * MINUTE;
 
 function refreshLiveData(): void {
   refreshWhere(({ meta }) => Boolean(meta?.refreshOn));
+}
+
+/** A change of role only closes the socket, so it is looked for on either side of connecting. */
+async function checkProfile(): Promise<void> {
+  if (useAccount.getState().user) inBackground(adoptProfile(await call(getMe, {})));
 }
 
 /** Doubles up to 15 s, with jitter so that a restarted server is not met by every phone at once. */
@@ -42,8 +48,8 @@ export class LiveConnection {
 
   private async connect(): Promise<void> {
     try {
-      // Renews the access token if need be, and learns of the change of role that may have closed the last socket.
-      if (useAccount.getState().user) await adoptProfile(await call(getMe, {}));
+      // This also renews the access token, if the socket would be refused with it.
+      await checkProfile();
     } catch {
       return this.reconnect();
     }
@@ -64,6 +70,7 @@ export class LiveConnection {
     if (event.type === 'ready') {
       this.failures = 0;
       this.pollEvery(POLL_WHILE_UP);
+      inBackground(checkProfile());
       return refreshLiveData();
     }
     if (event.type === 'stock') applyLevel(this.storeId, event);

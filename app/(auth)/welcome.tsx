@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bottle } from '@/components/ui/Bottle';
@@ -10,9 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { PALETTES, SHAPES } from '@/constants/bottles';
 import { colors, space, welcomeGradient } from '@/constants/theme';
+import { useAccount } from '@/stores/account';
 import { useVisit } from '@/stores/visit';
 
 function shopAsGuest(): void {
+  useAccount.setState({ lastChange: null });
   useVisit.setState({ pastWelcome: true });
   router.replace('/shop');
 }
@@ -20,6 +22,9 @@ function shopAsGuest(): void {
 export default function Welcome(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const scale = Math.min(useWindowDimensions().width, 480) / 390;
+  useEffect(() => {
+    if (useAccount.getState().lastChange === 'expired') router.push('/sign-in');
+  }, []);
   return (
     <ScrollView
       style={styles.page}

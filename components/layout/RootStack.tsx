@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { BiometricOffer } from '@/components/account/BiometricOffer';
 import { useClockQueueReplay } from '@/hooks/useClock';
@@ -17,27 +17,19 @@ function SignedIn(): ReactElement {
   return <BiometricOffer />;
 }
 
-/** Closes every screen when a session ends, so that the next person sees nothing of the last. */
-function useFreshStartAfterSession(): void {
-  const lastChange = useAccount((account) => account.lastChange);
-  useEffect(() => {
-    if (lastChange !== 'signedOut' && lastChange !== 'expired') return;
-    if (router.canDismiss()) router.dismissAll();
-    router.replace(lastChange === 'expired' ? '/sign-in' : '/welcome');
-  }, [lastChange]);
-}
-
 export function RootStack(): ReactElement {
   const userId = useAccount(({ user }) => user?.id);
   const [isOnTeam, isManager] = [useIsOnTeam(), useIsManager()];
   useLiveUpdates();
-  useFreshStartAfterSession();
+  // Every screen closes when a session ends, so that the next person sees nothing of the last.
+  const hasJustLeft = useAccount(({ lastChange }) => lastChange === 'signedOut' || lastChange === 'expired');
 
   const screensFor: [allowed: boolean, names: string[]][] = [
-    [true, ['index', 'privacy']],
+    [true, ['index']],
+    [!hasJustLeft, ['privacy']],
     [!userId, ['(auth)/welcome', '(auth)/sign-in']],
     [Boolean(userId), ['reserved/[id]', 'requested/[id]', 'reservation/[id]', 'notices']],
-    [!isOnTeam, ['(shopper)', 'product/[id]']],
+    [!isOnTeam && !hasJustLeft, ['(shopper)', 'product/[id]']],
     [isOnTeam, ['(staff)', 'scan']],
     [isManager, ['manage/product', 'manage/import', 'manage/store', 'manage/guideline']],
   ];

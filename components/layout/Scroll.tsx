@@ -39,7 +39,7 @@ export function Scroll({ source, children }: { source?: Source; children: ReactN
   );
 }
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'numColumns' | 'getItemType' | 'drawDistance'> {
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'numColumns'> {
   source?: Source;
   items: readonly Item[];
   keyOf: (item: Item) => string;
@@ -68,6 +68,7 @@ export function LongList<Item>({
       {...rest}
       {...useScrolling(source)}
       ref={list}
+      drawDistance={200}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={styles.cell}>{render(item, index)}</View>}

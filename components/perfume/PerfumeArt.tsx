@@ -1,5 +1,5 @@
 import type { PerfumeLabel } from '@heartnote/domain/contracts/catalogue';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Bottle } from '@/components/ui/Bottle';
 import { depthOf, paletteOf, shapeOf } from '@/utils/bottleLook';
@@ -14,15 +14,19 @@ interface Props {
 /** A perfume's drawn bottle on its family's backdrop. */
 export function PerfumeArt({ perfume: { name, house, family }, height, style }: Props): ReactElement {
   const palette = paletteOf(family);
+  // Like a photograph, the bottle follows its words: it is most of the cost of drawing a product.
+  const isDue = useDeferredValue(true, false);
   return (
     <View style={[styles.backdrop, { height, backgroundColor: palette.backdrop }, style]}>
-      <Bottle
-        shape={shapeOf(house)}
-        palette={palette}
-        initials={initialsOf(house)}
-        depth={depthOf(name)}
-        height={height * 0.86}
-      />
+      {isDue && (
+        <Bottle
+          shape={shapeOf(house)}
+          palette={palette}
+          initials={initialsOf(house)}
+          depth={depthOf(name)}
+          height={height * 0.86}
+        />
+      )}
     </View>
   );
 }

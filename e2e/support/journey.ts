@@ -22,7 +22,11 @@ export const test = base.extend({
         `--use-file-for-fake-video-capture=${video}`,
       ]);
       const app = await serveBuild();
-      await provide({ browser, appUrl: app.url, showToCamera: (png) => holdUpToCamera(video, png) });
+      await provide({
+        browser,
+        appUrl: app.url,
+        showToCamera: (...picture) => holdUpToCamera(video, ...picture),
+      });
       await browser.close();
       app.close();
       rmSync(folder, { recursive: true });
@@ -58,7 +62,7 @@ export const test = base.extend({
       page.on('console', (message) => {
         // The browser itself logs each refusal, and each call that a test cuts off.
         const isNetworkLog =
-          message.text().startsWith('Failed to load resource') && message.location().url.startsWith(shop.url);
+          message.text().startsWith('Failed to load resource') && !message.location().url.startsWith(appUrl);
         if (message.type() === 'error' && !isNetworkLog && !message.text().startsWith('WebSocket connection'))
           faults.push(message.text());
       });

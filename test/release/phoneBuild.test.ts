@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { run } from '../support/serverProcess';
@@ -43,7 +43,6 @@ test('the Android and iOS bundles build, and hold nothing from dev, the tests or
     );
     expect(own.filter((source) => /^\/(dev|test|e2e|bench|server)\/|__tests__/.test(source))).toEqual([]);
     expect(/\+1202555|\/dev\/login|Dev control/.exec(readFileSync(bundle, 'latin1'))?.[0]).toBeUndefined();
-    console.info(`${platform}: ${statSync(bundle).size} bytes`);
   }
 }, 600_000);
 

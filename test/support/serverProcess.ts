@@ -6,7 +6,7 @@ export const ROOT = join(__dirname, '../..');
 
 /** Starts a server as a process of its own, and waits until it listens. */
 export async function spawnServer(env, { entry = 'dev/server/main.ts', cwd = ROOT } = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', entry], {
     cwd,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });

@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { SCIENTIFIC_NOTATION } from '@heartnote/domain/numbers';
 import {
   bottleCount,
   type ProductDetails,
@@ -26,7 +27,7 @@ export interface Entry {
 const CELL_RULES: Record<ProductField, z.ZodType> = { ...productDetails.shape, onHand: bottleCount };
 /** A product would be wrong, rather than incomplete, if one of these were left out. */
 const ESSENTIAL: ProductField[] = ['name', 'house', 'price', 'onHand'];
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
+
 const ROWS_BETWEEN_PAUSES = 500;
 
 function readCell(entry: Entry, field: ProductField, cell: string): void {
