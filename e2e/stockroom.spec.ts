@@ -117,6 +117,11 @@ test('with the camera refused a code is typed, and a manager adds the unknown pr
   await phone.tap('Archive product');
   await phone.tap('Archive');
   await phone.sees('Archived');
+
+  await phone.tab('More');
+  await phone.open('Archived products');
+  await phone.within('Night Ferry').tap('Restore');
+  await phone.sees('Nothing is archived');
 });
 
 test('a count made while stock moved is refused, and one below reserved cancels the chosen hold', async ({

@@ -1,4 +1,4 @@
-import type { Product } from '@heartnote/domain/contracts/catalogue';
+import type { Perfume, Product } from '@heartnote/domain/contracts/catalogue';
 import { exportCatalogue } from '@heartnote/domain/contracts/catalogueFiles';
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
 import type { Paged } from '@heartnote/domain/contracts/fields';
@@ -7,6 +7,7 @@ import {
   adjustStock,
   createProduct,
   findByBarcode,
+  listArchived,
   listProductHolds,
   listStockHistory,
   type StockMovement,
@@ -32,6 +33,14 @@ export function useStockHistory(id: string): Read<Paged<StockMovement>> {
     key: ['account', 'history', id],
     fetch: (cursor) => call(listStockHistory, { params: { id }, query: { cursor } }),
     refreshOn: ['stock', 'catalogue'],
+  });
+}
+
+export function useArchived(): Read<Perfume[]> {
+  return useRead({
+    key: ['account', 'archived'],
+    fetch: () => itemsOf(call(listArchived, {})),
+    refreshOn: ['catalogue'],
   });
 }
 

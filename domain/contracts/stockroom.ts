@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { bottleCount, productDetails } from '../productFields';
 import { ADJUSTMENTS, MOVEMENT_REASONS } from '../stock';
-import { product } from './catalogue';
+import { perfume, product } from './catalogue';
 import { endpoint } from './endpoint';
 import { byId, clientId, cursor, id, instant, listOf, optionalText, pageOf } from './fields';
 import { reservation } from './reservations';
@@ -39,6 +39,14 @@ export const updateProduct = endpoint({
   body: productDetails.extend({ archived: z.boolean() }).partial(),
   output: product,
   refusals: ['duplicate_barcode'],
+});
+
+export const listArchived = endpoint({
+  method: 'GET',
+  path: '/products/archived',
+  access: 'manager',
+  summary: "List the store's archived products",
+  output: listOf(perfume),
 });
 
 export const adjustStock = endpoint({

@@ -78,6 +78,7 @@ export const TOUR = {
     ['timesheets', '/more/timesheets'],
     ['time-review', '/more/time-review'],
     ['correct-entry', null, (phone) => phone.tap('Review').then(() => phone.tab('Correct'))],
+    ['archived', '/more/archived'],
     ['team', '/more/team'],
     ['add-member', null, (phone) => phone.tap('Add someone')],
     ['store-settings', '/manage/store'],

@@ -1,9 +1,5 @@
 import { DatabaseError } from 'pg';
 
-export function violates(error: unknown, constraint: string): boolean {
-  return error instanceof DatabaseError && error.constraint === constraint;
-}
-
 export function isTakenId(error: unknown): boolean {
   return error instanceof DatabaseError && error.constraint?.endsWith('_pkey') === true;
 }

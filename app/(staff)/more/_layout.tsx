@@ -10,7 +10,7 @@ export default function MoreStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false }} screenLayout={withStore}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={useIsManager()}>
-        {['requests', 'swaps', 'time-review', 'team'].map((name) => (
+        {['requests', 'swaps', 'time-review', 'team', 'archived'].map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
       </Stack.Protected>

@@ -32,6 +32,7 @@ export default function More(): ReactElement {
             {link('hand-right-outline', 'Requests queue', '/more/requests', waiting.requests)}
             {link('people-outline', 'Team', '/more/team')}
             {link('document-text-outline', 'Import and export', '/manage/import')}
+            {link('archive-outline', 'Archived products', '/more/archived')}
             {link('settings-outline', 'Store settings', '/manage/store')}
           </MenuGroup>
         )}

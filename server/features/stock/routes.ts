@@ -3,6 +3,7 @@ import {
   adjustStock,
   createProduct,
   findByBarcode,
+  listArchived,
   listProductHolds,
   listStockHistory,
   updateProduct,
@@ -43,6 +44,15 @@ export const stockRoutes: Route[] = [
     const target = { id: params.id, storeId: caller.storeId };
     return productFor(caller, await transact(context, (tx) => editProduct(tx, target, body)));
   }),
+
+  route(listArchived, async ({ db }, { caller: { storeId } }) => ({
+    items: await db
+      .selectFrom('products')
+      .selectAll()
+      .where((where) => where.and({ storeId, archived: true }))
+      .orderBy('name')
+      .execute(),
+  })),
 
   route(adjustStock, async (context, { caller, params, body }) => {
     const { db } = context;
