@@ -1,20 +1,24 @@
-import { PRODUCT_FIELDS } from '@heartnote/domain/productFields';
+import { productDetails } from '@heartnote/domain/productFields';
 import type { Db } from '../../db/connect';
 import { toCsv } from '../../http/csv';
+import { catalogueOf } from '../catalogue/snapshot';
+
+const DETAILS = productDetails.keyof().options;
+
+function cellOf(value: unknown): unknown {
+  return Array.isArray(value) ? value.join(', ') : value;
+}
 
 export async function exportFile(db: Db, storeId: string): Promise<string> {
-  const products = await db
+  const { items } = await catalogueOf(db, storeId);
+  const stock = await db
     .selectFrom('products')
-    .select(PRODUCT_FIELDS)
+    .select(['id', 'onHand'])
     .where('storeId', '=', storeId)
-    .where('archived', '=', false)
-    .orderBy('house')
-    .orderBy('name')
-    .orderBy('sizeMl')
     .execute();
-  const cellOf = (value: unknown): unknown => (Array.isArray(value) ? value.join(', ') : value);
-  return toCsv([
-    [...PRODUCT_FIELDS],
-    ...products.map((it) => PRODUCT_FIELDS.map((field) => cellOf(it[field]))),
-  ]);
+  const onHandOf = new Map(stock.map(({ id, onHand }) => [id, onHand]));
+  const rows = items
+    .toSorted((a, b) => a.house.localeCompare(b.house))
+    .map((perfume) => [...DETAILS.map((field) => cellOf(perfume[field])), onHandOf.get(perfume.id)]);
+  return toCsv([[...DETAILS, 'onHand'], ...rows]);
 }
