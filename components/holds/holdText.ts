@@ -1,6 +1,7 @@
 import type { Reservation } from '@heartnote/domain/contracts/reservations';
 import { CANCEL_EXPLANATIONS, type HoldStatus } from '@heartnote/domain/holds';
 import { totalPrice } from '@heartnote/domain/money';
+import { shortened } from '@heartnote/domain/text';
 import { formatDayAndTime } from '@heartnote/domain/timeText';
 import type { Status } from '@/components/ui/Capsule';
 import { dotted, formatPrice, formatQuantity } from '@/utils/format';
@@ -27,7 +28,7 @@ export function summaryOf(hold: Reservation, currency: string): string {
 }
 
 export function customerOf({ customer }: Reservation): string {
-  return customer?.name ?? 'Deleted account';
+  return shortened(customer?.name ?? 'Deleted account', 32);
 }
 
 /** "Mon 11 Jan, 14:20", or nothing before it is ready. */

@@ -50,7 +50,7 @@ export function WithAside({
     <Row wrap align={align} style={styles.line}>
       <Column style={[styles.line, { flexBasis: least }]}>{children}</Column>
       {aside ? (
-        <Column gap="xs" align="flex-end">
+        <Column gap="xs" align="flex-end" style={styles.aside}>
           {aside}
         </Column>
       ) : null}
@@ -60,4 +60,5 @@ export function WithAside({
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1 },
+  aside: { marginLeft: 'auto' },
 });

@@ -17,7 +17,9 @@ import { queryClient, type Scope, SCOPES } from './queryClient';
 const FORMAT = '1';
 const KEPT_FOR = 30 * DAY;
 /** Saving waits until the screen has shown the change. */
-const SAVE_DELAY: Record<Scope, number> = { catalogue: 2500, public: 250, account: 250 };
+const SAVE_DELAY = 250;
+/** A large catalogue takes a while to write, so it also waits for the first screen. */
+const DELAY_PER_PRODUCT = 0.5;
 
 /** Android gives an app 6 MB in all, and the clock queue must always find room. */
 const MAX_BYTES: Record<Scope, number> = { catalogue: 3_300_000, public: 900_000, account: 1_100_000 };
@@ -43,7 +45,7 @@ function persisterFor(scope: Scope): Persister {
   return createAsyncStoragePersister({
     key: `heartnote.cache.${scope}`,
     storage: chunkedStorage(MAX_BYTES[scope]),
-    throttleTime: SAVE_DELAY[scope],
+    throttleTime: SAVE_DELAY,
     retry(attempt) {
       if (attempt.errorCount === 1 && !(attempt.error instanceof RangeError)) reportFault(attempt.error);
       return withoutDescriptions(attempt.persistedClient) ?? removeOldestQuery(attempt);
@@ -100,13 +102,13 @@ export function keepOfflineCopy(): void {
     } = event.query as Query;
     if (event.type !== 'updated' || event.action.type !== 'success' || !meta?.offline || due.has(scope))
       return;
-    if (scope === 'catalogue') {
-      const catalogue = event.action.data as Catalogue;
-      if (savedCatalogues.has(catalogue)) return;
-      savedCatalogues.add(catalogue);
-    }
+    const catalogue = scope === 'catalogue' ? (event.action.data as Catalogue) : undefined;
+    if (catalogue && savedCatalogues.has(catalogue)) return;
+    if (catalogue) savedCatalogues.add(catalogue);
+
+    const delay = SAVE_DELAY + DELAY_PER_PRODUCT * (catalogue?.perfumes.length ?? 0);
     due.add(scope);
-    setTimeout(() => due.delete(scope) && inBackground(saveOfflineCopy(scope)), SAVE_DELAY[scope]);
+    setTimeout(() => due.delete(scope) && inBackground(saveOfflineCopy(scope)), delay);
   });
 }
 
