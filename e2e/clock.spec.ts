@@ -173,8 +173,11 @@ test('a week is drafted, published, worked and reviewed into the right hours', a
   await staff.sees("Today's shift");
   await staff.setOffline(true);
   await staff.sees(/^Offline/);
+  const aheadMs = await staff.page.evaluate(() => JSON.parse(localStorage['dev.simulation']).state.aheadMs);
+  await staff.page.clock.setFixedTime(Date.parse('2027-01-11T10:00:00Z') - aheadMs);
   await staff.tap('Clock in');
   await staff.sees('Not sent yet');
+  await staff.page.clock.setSystemTime(Date.now());
   shop.clock.advance(13 * HOUR);
   await staff.setOffline(false);
   await staff.sees(/^Arrived more than 12 hours late/);

@@ -95,7 +95,7 @@ test('the app catches up by itself after the server is killed, and after the dat
     await phone.sees('Low · 1 left');
     await phone.tap('Reserve · $128');
     await phone.sees('Reserved');
-    await phone.page.close();
+    await phone.page.context().close();
   } finally {
     await server.stop();
   }

@@ -1,3 +1,4 @@
+import { SECOND } from '@heartnote/domain/durations';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from './config';
 import type { Context } from './context';
@@ -10,6 +11,8 @@ import { createPublisher } from './live/publisher';
 import { serveLive } from './live/serveLive';
 import type { ServerPorts } from './ports';
 import { StartupError } from './startupError';
+
+const SHUTDOWN_GRACE = 10 * SECOND;
 
 export interface Server {
   app: FastifyInstance;
@@ -32,6 +35,12 @@ export async function buildServer(ports: ServerPorts, config: Config): Promise<S
 
   await serveLive(app, context);
   for (const serve of routes) serve(app, context);
+
+  app.addHook('preClose', (done) => {
+    // Node would wait without end for a connection that was opened and never used.
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
+    done();
+  });
 
   let stopSweeping: (() => Promise<void>) | undefined;
   app.addHook('onClose', async () => {

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { apiClient, eventually, openLive, outcome } from '../support/client';
@@ -116,6 +118,10 @@ test('two servers migrate at once, serve a reservation, keep secrets out of logs
   );
 
   await openLive(first.url, { storeId: user.storeId, accessToken });
+  await once(
+    connect(new URL(second.url).port, '127.0.0.1').on('error', () => {}),
+    'connect',
+  );
   const inFlight = outcome(first.post('/auth/code', { phone: UNREACHABLE }));
   await eventually(() => expect(secrets).not.toContain(lastCode()));
   expect(await Promise.all([first.stop(), second.stop(), inFlight])).toEqual([0, 0, '502 sms_unavailable']);
