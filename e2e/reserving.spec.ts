@@ -224,7 +224,10 @@ test('a long shelf draws only what is in view, keeps its place under a product, 
   await store.manager.post('/products/import', asCsv(generateCatalogue(600)));
   const phone = await phoneOf(null, '/shop');
   const tileAt = (y) =>
-    phone.page.evaluate((top) => document.elementFromPoint(100, top).closest('button')?.textContent, y);
+    phone.page.evaluate(
+      (top) => document.elementFromPoint(100, top).closest('button')?.children[1].textContent,
+      y,
+    );
   await phone.sees('In stock');
   await phone.page.mouse.move(100, 400);
   await phone.page.mouse.wheel(0, 9000);
