@@ -1,4 +1,3 @@
-import { stateOf } from '@heartnote/domain/clock';
 import { SECOND } from '@heartnote/domain/durations';
 import { useEffect } from 'react';
 import { checkBoundary } from '@/services/clock/checkBoundary';
@@ -7,7 +6,7 @@ import { matchTrackingToClock } from '@/services/clock/tracking';
 import { device } from '@/services/device/ports';
 import { inBackground } from '@/services/faults';
 import { useUser } from '@/stores/account';
-import { type Duty, type QueuedEvent, stretchesIn, useClockBook } from '@/stores/clockBook';
+import { type Duty, type QueuedEvent, clockStateIn, useClockBook } from '@/stores/clockBook';
 import { useIsInForeground, useIsOnline } from './useDevice';
 import { type Read, useRead } from './useRead';
 import { useStoreIfLoaded } from './useStores';
@@ -53,9 +52,7 @@ async function resumeChecks(isWorking: boolean): Promise<void> {
 export function useBoundaryChecks(): void {
   useDuty();
   const isInForeground = useIsInForeground();
-  const isWorking = useClockBook(
-    (book) => stateOf(stretchesIn(book).at(-1), device().clock.now()) === 'working',
-  );
+  const isWorking = useClockBook((book) => clockStateIn(book, device().clock.now()) === 'working');
   useEffect(() => {
     if (isInForeground) inBackground(resumeChecks(isWorking));
   }, [isInForeground, isWorking]);

@@ -1,5 +1,5 @@
 import { NEW_WATCH, type Watch } from '@heartnote/domain/boundary';
-import { type Punch, type Stretch, stretchesOf } from '@heartnote/domain/clock';
+import { type ClockState, type Punch, stateOf, type Stretch, stretchesOf } from '@heartnote/domain/clock';
 import type { Shift } from '@heartnote/domain/contracts/shifts';
 import type { Store } from '@heartnote/domain/contracts/stores';
 import type { ClockEvent, TimeEntry } from '@heartnote/domain/contracts/timeEntries';
@@ -73,4 +73,8 @@ export function stretchesIn({
       staffId === duty.staffId && !problem && !duty.entries.some(({ id }) => id === event.id),
   );
   return stretchesOf([...duty.entries.filter(({ counted }) => counted), ...unsent.map(({ event }) => event)]);
+}
+
+export function clockStateIn(book: ClockBook, now: Date): ClockState {
+  return stateOf(stretchesIn(book).at(-1), now);
 }

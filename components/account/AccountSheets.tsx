@@ -1,4 +1,3 @@
-import { stateOf } from '@heartnote/domain/clock';
 import { named, type User } from '@heartnote/domain/contracts/account';
 import type { ReactElement } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
@@ -9,7 +8,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useNow } from '@/hooks/useDevice';
 import { useRename } from '@/hooks/useSignIn';
 import { deleteAccount, signOut } from '@/services/session';
-import { stretchesIn, useClockBook } from '@/stores/clockBook';
+import { clockStateIn, useClockBook } from '@/stores/clockBook';
 
 interface Props {
   user: User;
@@ -41,7 +40,7 @@ export function RenameSheet({ user, onClose }: Props): ReactElement {
 export function SignOutSheet({ user, onClose }: Props): ReactElement {
   const leave = useChange({ send: signOut });
   const book = useClockBook();
-  const isOnTheClock = stateOf(stretchesIn(book).at(-1), useNow()) !== 'off';
+  const isOnTheClock = clockStateIn(book, useNow()) !== 'off';
   return (
     <ChangeSheet
       title="Sign out?"

@@ -1,6 +1,6 @@
 import { NEW_WATCH } from '@heartnote/domain/boundary';
-import { type ClockState, stateOf } from '@heartnote/domain/clock';
-import { changeClockBook, loadClockBook, stretchesIn } from '@/stores/clockBook';
+import type { ClockState } from '@heartnote/domain/clock';
+import { changeClockBook, loadClockBook, clockStateIn } from '@/stores/clockBook';
 import { inTurns } from '@/utils/inTurns';
 import { device } from '../device/ports';
 import { inBackground } from '../faults';
@@ -12,7 +12,7 @@ let isAboutToWork = false;
 export function matchTrackingToClock(): Promise<void> {
   return inTurn(async () => {
     const { clock, location } = device();
-    const isWorking = stateOf(stretchesIn(await loadClockBook()).at(-1), clock.now()) === 'working';
+    const isWorking = clockStateIn(await loadClockBook(), clock.now()) === 'working';
     await (isWorking || isAboutToWork ? location.startChecks() : location.stopChecks());
   });
 }
