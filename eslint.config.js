@@ -57,6 +57,7 @@ module.exports = defineConfig([
     },
     rules: {
       ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
+      curly: ['error', 'multi-line'],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

@@ -62,8 +62,9 @@ export async function exchange<E extends Endpoint>(
         throw asApiError(error);
       });
     // A Wi-Fi sign-in page answers 200 too.
-    if (response.status === 200 && !/json|csv/.test(String(response.headers['content-type'])))
+    if (response.status === 200 && !/json|csv/.test(String(response.headers['content-type']))) {
       throw new ApiError();
+    }
     return response;
   }
 

@@ -55,7 +55,8 @@ function roundedBox(
   topRadius: number,
   bottomRadius: number = topRadius,
 ): string {
-  const [left, right] = [50 - width / 2, 50 + width / 2];
+  const left = 50 - width / 2;
+  const right = 50 + width / 2;
   const arc = (r: number, x: number, y: number): string => `A${r} ${r} 0 0 1 ${x} ${y}`;
   return (
     `M${left + topRadius} ${top}H${right - topRadius}${arc(topRadius, right, top + topRadius)}` +

@@ -14,7 +14,9 @@ export function checkDigitFor(digits: string): string {
 
 /** UPC-E is a UPC-A with a run of zeros left out; its last data digit says where. */
 export function expandUpcE(code: string): string {
-  const [system, data, check] = [code.slice(0, 1), code.slice(1, 6), code.slice(7)];
+  const system = code.slice(0, 1);
+  const data = code.slice(1, 6);
+  const check = code.slice(7);
   const last = Number(code[6]);
   if (last <= 2) return `${system}${data.slice(0, 2)}${last}0000${data.slice(2)}${check}`;
   if (last <= 4) return `${system}${data.slice(0, last)}00000${data.slice(last)}${check}`;

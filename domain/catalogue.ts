@@ -68,7 +68,8 @@ export function browse(
   filter: ShelfFilter,
   isAvailable: (perfume: Perfume) => boolean,
 ): Perfume[] {
-  const [families, notes] = [filter.families.map(keyOf), filter.notes.map(keyOf)];
+  const families = filter.families.map(keyOf);
+  const notes = filter.notes.map(keyOf);
   const found = (query.trim() ? searchIndexOf(perfumes).search(query) : perfumes).filter(
     (perfume) =>
       (families.length === 0 || families.includes(keyOf(perfume.family))) &&

@@ -15,7 +15,8 @@ const RETRY_EVERY = 5 * SECOND;
 
 /** The query only keeps the clock book fresh. The book holds the data, because the background check needs it too. */
 export function useDuty(): Read<Duty> {
-  const [store, staffId = ''] = [useStoreIfLoaded(), useUser()?.id];
+  const store = useStoreIfLoaded();
+  const staffId = useUser()?.id ?? '';
   const duty = useClockBook((book) => book.duty);
   const refresher = useRead({
     key: ['account', 'duty', store],

@@ -8,7 +8,8 @@ import { useStoreIfLoaded } from './useStores';
 export function useLiveUpdates(): void {
   const storeId = useStoreIfLoaded()?.id;
   const userId = useUser()?.id;
-  const [isOnline, isInForeground] = [useIsOnline(), useIsInForeground()];
+  const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     if (!storeId || !isOnline || !isInForeground) return undefined;

@@ -46,7 +46,8 @@ export function useThreadOutbox(threadId: string): Outbox {
 
 export function useMarkReadWhileInView(threadId: string): void {
   const thread = useThread(threadId).data;
-  const [isFocused, isInForeground] = [useIsFocused(), useIsInForeground()];
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
   useEffect(() => {
     if (!thread?.unread || !isFocused || !isInForeground) return;
     inBackground(

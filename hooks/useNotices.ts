@@ -64,8 +64,9 @@ export function useNoticeAlerts(): void {
   const seen = useRef<Set<string>>(undefined);
 
   const announce = useEffectEvent((notice: Notice) => {
-    if (screenOf(notice) !== pathname)
+    if (screenOf(notice) !== pathname) {
       toast(notice.title, { detail: notice.body, onPress: () => openNotice(notice) });
+    }
   });
   useEffect(() => {
     const [newest] = notices ?? [];

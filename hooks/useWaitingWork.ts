@@ -10,7 +10,8 @@ type WaitingWork = Record<'pickups' | 'offers' | 'approvals' | 'reviews' | 'requ
 
 /** How many things of each kind wait for the signed-in member. */
 export function useWaitingWork(): WaitingWork {
-  const [myId, isManager] = [useUser()?.id, useIsManager()];
+  const myId = useUser()?.id;
+  const isManager = useIsManager();
   const pickups = usePickups().data?.items ?? [];
   const swaps = useSwaps().data ?? [];
   const requests = useRequestQueue().data ?? [];

@@ -14,8 +14,9 @@ export default function SignIn(): ReactElement {
 
   function step(): ReactElement {
     if (!sent) return <PhoneStep value={typedPhone} onChange={setTypedPhone} onSent={setSent} />;
-    if (provedCode)
+    if (provedCode) {
       return <NameStep phone={sent.phone} code={provedCode} onCodeExpired={() => setProvedCode(undefined)} />;
+    }
     return <CodeStep sent={sent} onSent={setSent} onNeedsName={setProvedCode} />;
   }
   return (

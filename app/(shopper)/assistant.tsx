@@ -34,7 +34,9 @@ function ClearButton(): ReactElement {
 }
 
 export default function Assistant(): ReactElement {
-  const [chat, { outgoing, send }, store] = [useChat(), useChatOutbox(), useStore()];
+  const chat = useChat();
+  const { outgoing, send } = useChatOutbox();
+  const store = useStore();
   const hasAgreed = useAccount(({ agreedToAssistant }) => agreedToAssistant);
   const [heldBack, setHeldBack] = useState<{ send: () => void }>();
 

@@ -17,7 +17,8 @@ export default function Shop(): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const [isRefining, setRefining] = useState(false);
 
-  const [query, applied] = [useDeferredValue(typed), useDeferredValue(filter)];
+  const query = useDeferredValue(typed);
+  const applied = useDeferredValue(filter);
   const found = useMemo(
     () => browse(perfumes, query, applied, (perfume) => availableOf({ levels }, perfume) > 0),
     [perfumes, levels, query, applied],

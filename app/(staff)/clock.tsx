@@ -35,7 +35,8 @@ const PLACES: Record<Whereabouts, string> = {
 function LastCheck({ now }: { now: Date }): ReactElement | null {
   const check = useClockBook(({ watch }) => watch.lastCheck);
   if (!check) return null;
-  const [age, isInside] = [elapsed(check.at, now), check.whereabouts === 'inside'];
+  const age = elapsed(check.at, now);
+  const isInside = check.whereabouts === 'inside';
   return (
     <Column align="center">
       <Row gap="xs">
@@ -67,7 +68,10 @@ function WaitingPickups({ now }: { now: Date }): ReactElement | null {
 }
 
 export default function Clock(): ReactElement {
-  const [duty, { name, timezone }, user, now] = [useDuty(), useStore(), useUser(), useNow()];
+  const duty = useDuty();
+  const { name, timezone } = useStore();
+  const user = useUser();
+  const now = useNow();
   const today = dayOf(now, timezone);
   const all = stretchesIn(useClockBook());
   const state = stateOf(all.at(-1), now);

@@ -15,7 +15,10 @@ import { useWeek } from '@/hooks/useWeek';
 import { useIsManager, useUser } from '@/stores/account';
 
 export default function Schedule(): ReactElement {
-  const [week, myId, isManager, { timezone }] = [useWeek(), useUser()?.id, useIsManager(), useStore()];
+  const week = useWeek();
+  const myId = useUser()?.id;
+  const isManager = useIsManager();
+  const { timezone } = useStore();
   const [view, setView] = useState<'mine' | 'team'>('mine');
   const isPlanning = isManager && view === 'team';
 

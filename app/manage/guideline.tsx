@@ -13,7 +13,8 @@ function GuidelineForm({ id, title = '', body = '' }: Partial<Guideline>): React
   const [isFinished, setFinished] = useState(false);
   const [isDeleting, setDeleting] = useState(false);
   const thenClose = { inline: true, onDone: () => setFinished(true) };
-  const [save, remove] = [useSaveGuideline(id, thenClose), useDeleteGuideline(thenClose)];
+  const save = useSaveGuideline(id, thenClose);
+  const remove = useDeleteGuideline(thenClose);
   const form = useCheckedForm(guidelineFields, { title, body }, save);
   return (
     <FormPage

@@ -38,7 +38,8 @@ function nextStepOf({ latest, chooseFile, confirm }: CatalogueImport): ButtonPro
 }
 
 export default function ImportAndExport(): ReactElement {
-  const [importing, exporting] = [useCatalogueImport(), useExportCatalogue()];
+  const importing = useCatalogueImport();
+  const exporting = useExportCatalogue();
   const { latest, progress, error } = importing;
   const footer = (
     <>

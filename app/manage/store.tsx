@@ -19,8 +19,9 @@ import { toastProblem } from '@/utils/toast';
 /** Where the phone is, or why that is not known well enough. */
 async function locate(): Promise<Position | string> {
   const { location } = device();
-  if ((await location.requestPermission()) !== 'granted')
+  if ((await location.requestPermission()) !== 'granted') {
     return "Allow precise location in your phone's settings first";
+  }
   const fix = await location.currentFix('needed');
   return fix && isPrecise(fix) ? fix : 'The location signal is too weak. Move near a window and try again';
 }
@@ -35,8 +36,9 @@ export default function StoreSettings(): ReactElement {
     send: locate,
     onDone(found) {
       if (typeof found === 'string') return toastProblem(found);
-      for (const axis of ['lat', 'lng'] as const)
+      for (const axis of ['lat', 'lng'] as const) {
         form.setValue(axis, found[axis].toFixed(6), { shouldDirty: true, shouldValidate: true });
+      }
     },
   });
 

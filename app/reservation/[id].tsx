@@ -23,14 +23,16 @@ function stepsOf(
 ): TimelineStep[] {
   const step = (label: string, at: string | null, state: TimelineStep['state'] = 'done'): TimelineStep =>
     at ? { label, state, time: formatRecent(at, timeZone, now) } : { label, state: 'ahead' };
-  const [reserved, ready] = [step('Reserved', createdAt), step('Ready', readyAt)];
+  const reserved = step('Reserved', createdAt);
+  const ready = step('Ready', readyAt);
   if (status !== 'cancelled' && status !== 'expired') return [reserved, ready, step('Collected', closedAt)];
   return [reserved, ...(readyAt ? [ready] : []), step(HOLD_STATUS[status].label, closedAt, 'stopped')];
 }
 
 export default function Pass(): ReactElement {
   const read = useReservation(useLocalSearchParams<{ id: string }>().id);
-  const [store, now] = [useStore(read.data?.storeId), useNow()];
+  const store = useStore(read.data?.storeId);
+  const now = useNow();
   return (
     <Page back title="Reservation" offlineNote="Your pass still works">
       <Loaded read={read} bones="detail">

@@ -25,8 +25,11 @@ interface Props {
 }
 
 export function ThreadPage({ threadId, closed, ...heading }: Props): ReactElement {
-  const [thread, { outgoing, send }] = [useThread(threadId), useThreadOutbox(threadId)];
-  const [myId, { timezone }, now] = [useUser()?.id, useStore(), useNow()];
+  const thread = useThread(threadId);
+  const { outgoing, send } = useThreadOutbox(threadId);
+  const myId = useUser()?.id;
+  const { timezone } = useStore();
+  const now = useNow();
   useMarkReadWhileInView(threadId);
 
   const composer = closed ? (

@@ -19,7 +19,8 @@ function SignedIn(): ReactElement {
 
 export function RootStack(): ReactElement {
   const userId = useAccount(({ user }) => user?.id);
-  const [isOnTeam, isManager] = [useIsOnTeam(), useIsManager()];
+  const isOnTeam = useIsOnTeam();
+  const isManager = useIsManager();
   useLiveUpdates();
   // Every screen closes when a session ends, so that the next person sees nothing of the last.
   const hasJustLeft = useAccount(({ lastChange }) => lastChange === 'signedOut' || lastChange === 'expired');

@@ -41,7 +41,9 @@ interface Props {
 }
 
 export function PickupCard({ hold, onHandOver, onMore }: Props): ReactElement {
-  const [{ currency, timezone }, now, isOnline] = [useStore(), useNow(), useIsOnline()];
+  const { currency, timezone } = useStore();
+  const now = useNow();
+  const isOnline = useIsOnline();
   const step = useHoldStep(hold.id, {});
   const nextSteps: Partial<Record<PickupLane, ButtonProps>> = {
     prepare: { label: 'Mark ready', onPress: () => step.run('ready') },

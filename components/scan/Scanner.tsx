@@ -33,12 +33,13 @@ export function Scanner({ field, paused = false, onCode, ...viewfinder }: Props)
   const [isTyping, setTyping] = useState(false);
   const [typed, setTyped] = useState('');
 
-  if (!permission)
+  if (!permission) {
     return (
       <Page back title="Scan">
         <Bones shape="detail" />
       </Page>
     );
+  }
   if (permission.granted && !isTyping) {
     return (
       <Viewfinder

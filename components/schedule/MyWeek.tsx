@@ -31,7 +31,9 @@ function describe(shift: Shift, all: Shift[]): string {
 
 /** `shifts` are the whole team's published ones. */
 export function MyWeek({ week, shifts }: { week: Week; shifts: Shift[] }): ReactElement {
-  const [myId, { timezone }, now] = [useUser()?.id, useStore(), useNow()];
+  const myId = useUser()?.id;
+  const { timezone } = useStore();
+  const now = useNow();
   const [offering, setOffering] = useState<Shift>();
   const offers =
     useSwaps().data?.filter(

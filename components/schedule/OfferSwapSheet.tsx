@@ -14,7 +14,8 @@ import { useStore } from '@/hooks/useStores';
 
 /** Offers a shift for a colleague's in the same week, or the week before or after. */
 export function OfferSwapSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
-  const [{ timezone }, now] = [useStore(), useNow()];
+  const { timezone } = useStore();
+  const now = useNow();
   const startDay = ({ start }: Shift): string => dayOf(start, timezone);
   const nearby = useShifts(addDays(mondayOf(startDay(shift)), -7), 21);
   const [chosenDay, setDay] = useState(startDay(shift));

@@ -26,14 +26,13 @@ export function ShiftSheet({ day, shift, onClose }: ShiftTarget & { onClose: () 
   const { timezone } = useStore();
   const names = new Map(useTeam().data?.map(({ id, name }) => [id, name]));
   const [staffId, setStaffId] = useState(shift?.staffId);
-  const [save, remove] = [
-    useSaveShift(shift?.id, { inline: true, onDone: onClose }),
-    useDeleteShift({ inline: true, onDone: onClose }),
-  ];
+  const save = useSaveShift(shift?.id, { inline: true, onDone: onClose });
+  const remove = useDeleteShift({ inline: true, onDone: onClose });
 
   function run({ start, end }: z.output<typeof hours>): void {
-    if (staffId)
+    if (staffId) {
       save.run({ staffId, start: `${day}T${start}`, end: `${end < start ? addDays(day, 1) : day}T${end}` });
+    }
   }
   const times = shift
     ? { start: formatTime(shift.start, timezone), end: formatTime(shift.end, timezone) }

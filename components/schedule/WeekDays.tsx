@@ -23,7 +23,8 @@ export function WeekDays({ week, shifts, children }: Props): ReactElement {
   return (
     <Column gap="sm">
       {daysOfWeek(week.monday).map((day) => {
-        const [{ shortWeekday, date }, isToday] = [namesOf(day), day === week.today];
+        const { shortWeekday, date } = namesOf(day);
+        const isToday = day === week.today;
         return (
           <Row key={day} role="group" aria-label={formatLongDay(day)} gap="md" align="flex-start">
             <View style={[styles.date, isToday && styles.today]}>

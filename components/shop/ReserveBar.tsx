@@ -20,7 +20,9 @@ import { RequestSheet } from './RequestSheet';
 export function ReserveBar({ product }: { product: Product }): ReactElement {
   const [wanted, setWanted] = useState(1);
   const [sheet, setSheet] = useState<'signIn' | 'request'>();
-  const [user, isOnline, { currency }] = [useUser(), useIsOnline(), useStore(product.storeId)];
+  const user = useUser();
+  const isOnline = useIsOnline();
+  const { currency } = useStore(product.storeId);
   const reserve = useReserve(product.id, {
     inline: true,
     // A retry may find that the hold has moved on since its reply was lost.

@@ -48,8 +48,9 @@ export function AdjustSheet({ product: { id, onHand = 0 }, isSale, onClose }: Pr
     onFailed(error) {
       const refusal = refusalOf(error);
       if (typeof refusal?.onHand === 'number') setExpectedOnHand(refusal.onHand);
-      if (refusal?.code === 'below_reserved')
+      if (refusal?.code === 'below_reserved') {
         offerToCancel(refusal.holds as Reservation[], refusal.shortfall as number);
+      }
     },
   });
 

@@ -10,7 +10,8 @@ import { useProductHolds } from '@/hooks/useStockroom';
 import { useStore } from '@/hooks/useStores';
 
 export function HeldFor({ productId }: { productId: string }): ReactElement | null {
-  const [holds, { timezone }] = [useProductHolds(productId).data, useStore()];
+  const holds = useProductHolds(productId).data;
+  const { timezone } = useStore();
   if (!holds?.length) return null;
   return (
     <>

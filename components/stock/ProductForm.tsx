@@ -45,7 +45,7 @@ function ArchiveButton({
 }): ReactElement {
   const [isAsking, setAsking] = useState(false);
   const archive = useArchiveProduct(id, { inline: !archived, onDone });
-  if (archived)
+  if (archived) {
     return (
       <Button
         look="tinted"
@@ -54,6 +54,7 @@ function ArchiveButton({
         onPress={() => archive.run(false)}
       />
     );
+  }
   return (
     <>
       <Button

@@ -35,7 +35,9 @@ function amountOf({ onHandChange, reservedChange }: StockMovement): string {
 }
 
 export function StockHistory({ productId }: { productId: string }): ReactElement {
-  const [history, { timezone }, now] = [useStockHistory(productId), useStore(), useNow()];
+  const history = useStockHistory(productId);
+  const { timezone } = useStore();
+  const now = useNow();
   return (
     <Loaded read={history} bones="rows">
       {({ items }) => (

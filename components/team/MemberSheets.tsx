@@ -67,10 +67,8 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }): ReactEleme
 export function MemberSheet({ member, onClose }: { member: TeamMember; onClose: () => void }): ReactElement {
   const [role, setRole] = useState<TeamRole>(member.role === 'manager' ? 'manager' : 'staff');
   const [isRemoving, setRemoving] = useState(false);
-  const [save, remove] = [
-    usePutOnTeam({ inline: true, onDone: onClose }),
-    useRemoveFromTeam({ inline: true, onDone: onClose }),
-  ];
+  const save = usePutOnTeam({ inline: true, onDone: onClose });
+  const remove = useRemoveFromTeam({ inline: true, onDone: onClose });
 
   if (isRemoving) {
     return (

@@ -23,7 +23,8 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
   return (
     <View role="list">
       {steps.map(({ label, state, time, note }, index) => {
-        const [mark, next] = [MARKS[state], steps[index + 1]];
+        const mark = MARKS[state];
+        const next = steps[index + 1];
         return (
           <Row key={index} role="listitem" gap="md" align="stretch">
             <Column align="center">

@@ -50,7 +50,8 @@ export function createIfMissing(url: string): Promise<void> {
     const name = databaseNameOf(url);
     await admin.query('select pg_advisory_lock(hashtext($1))', [name]);
     const { rowCount } = await admin.query('select from pg_database where datname = $1', [name]);
-    if (!rowCount)
+    if (!rowCount) {
       await admin.query(`create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`);
+    }
   });
 }

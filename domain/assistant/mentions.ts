@@ -20,7 +20,8 @@ const CONDEMNED_LIST = new RegExp(
 const LIST_GOES_ON =
   /^(?: (?:and|or|nor|any|either))* #(?: ,? ?#)*(?: ,)? (?:and|or|nor) #|^ (?:or|nor|and) #(?: ,|$)|^ # , #/;
 const LOOKS_BACK = new RegExp(`(${WANTS_EARLIER})|${REJECTS_EARLIER}|^${CONDEMNS}(?: thanks)?$`);
-const [IS_TURN, HAS_HARMLESS] = [new RegExp(TURNS), new RegExp(HARMLESS)];
+const IS_TURN = new RegExp(TURNS);
+const HAS_HARMLESS = new RegExp(HARMLESS);
 
 function outline(sentence: string, vocabulary: Vocabulary): { shape: string; terms: Term[] } {
   const terms: Term[] = [];

@@ -57,7 +57,8 @@ function hintsOf(perfume: Perfume, { suits, typicalNotes = [] }: Term): number {
 
 /** A perfume's earlier notes say more about it than its later ones. */
 function closenessTo(perfume: Perfume, model: NonNullable<Term['perfume']>): number {
-  const [own, { family, notes }] = [profileOf(perfume), likenessOf(model)];
+  const own = profileOf(perfume);
+  const { family, notes } = likenessOf(model);
   const shared = notes.reduce(
     (total, note, index) => total + (hasAny(own.notes, [note]) ? 1 / (1 + index / 4) : 0),
     0,
@@ -69,8 +70,9 @@ export function relevanceOf(perfume: Perfume, wishes: Wishes): number {
   const { wanted, unwanted, discussedIds, seeksAlternatives } = wishes;
   const { family, notes } = profileOf(perfume);
   if (discussedIds.includes(perfume.id)) return POINTS.discussed - discussedIds.indexOf(perfume.id);
-  if (!seeksAlternatives && wanted.some((term) => term.perfume && answersTo(perfume, term)))
+  if (!seeksAlternatives && wanted.some((term) => term.perfume && answersTo(perfume, term))) {
     return POINTS.discussed;
+  }
 
   let points = isRuledOut(perfume, wishes) ? POINTS.ruledOut : 0;
   if (wanted.some((term) => hasAny(notes, term.notes))) points += POINTS.note;

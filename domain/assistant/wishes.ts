@@ -83,8 +83,9 @@ export function wishesOf(turns: Turn[], catalogue: readonly Perfume[]): Wishes {
   let shown: Perfume[] = [];
   for (const { role, text, productIds } of turns) {
     if (role === 'user') wishes = hear(wishes, text, shown, catalogue);
-    else if (productIds.length > 0)
+    else if (productIds.length > 0) {
       shown = productIds.flatMap((id) => catalogue.find((it) => it.id === id) ?? []);
+    }
   }
   return wishes;
 }

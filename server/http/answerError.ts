@@ -13,8 +13,9 @@ function refusalFor(error: FastifyError): Refusal {
   if (error.statusCode === 413) return new Refusal('too_large', 'That is more than this call accepts');
   if (error.statusCode && error.statusCode < 500) return invalid('request', error.message);
   if (isTakenId(error)) return notFound('record');
-  if (isDatabaseAway(error))
+  if (isDatabaseAway(error)) {
     return new Refusal('unavailable', 'The store cannot answer right now. Try again');
+  }
   return new Refusal('internal', 'Something went wrong on our side. Try again');
 }
 

@@ -7,8 +7,9 @@ export class Hub {
   private readonly rooms = new Map<string, Set<WebSocket>>();
 
   join(socket: WebSocket, names: string[]): void {
-    for (const name of names)
+    for (const name of names) {
       this.rooms.set(name, (this.rooms.get(name) ?? new Set<WebSocket>()).add(socket));
+    }
     socket.once('close', () => {
       for (const name of names) {
         const members = this.rooms.get(name);

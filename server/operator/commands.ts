@@ -49,8 +49,9 @@ function printReport(
   { created, updated, unchanged, errors, warnings, changes }: ImportReport,
   dryRun: boolean,
 ): void {
-  if (dryRun)
+  if (dryRun) {
     for (const it of changes) console.log(`Row ${it.row}, ${it.house} ${it.name}: ${describeChange(it)}`);
+  }
   for (const it of warnings) console.log(`Warning, row ${it.row}, ${it.column}: ${it.message}`);
   for (const it of errors) console.log(`Left out, row ${it.row}, ${it.column}: ${it.message}`);
   console.log(

@@ -31,8 +31,9 @@ export function chunkedStorage(maxBytes: number): TextStorage {
     },
 
     async setItem(key, value) {
-      if (new TextEncoder().encode(value).length > maxBytes)
+      if (new TextEncoder().encode(value).length > maxBytes) {
         throw new RangeError('Too large to keep on the phone');
+      }
       const rows = chunksOf(value).map((chunk, index): [string, string] => [`${key}.${index}`, chunk]);
       const leftOver = (await chunkKeysOf(key)).slice(rows.length);
       await AsyncStorage.multiSet([...rows, [key, String(rows.length)]]);

@@ -28,8 +28,9 @@ const MAX_BYTES: Record<Scope, number> = { catalogue: 3_300_000, public: 900_000
 function withoutDescriptions(client: PersistedClient): PersistedClient | undefined {
   const [only, ...others] = client.clientState.queries;
   const catalogue = only?.queryKey[0] === 'catalogue' ? (only.state.data as Catalogue) : undefined;
-  if (!only || others.length > 0 || !catalogue?.perfumes.some(({ description }) => description))
+  if (!only || others.length > 0 || !catalogue?.perfumes.some(({ description }) => description)) {
     return undefined;
+  }
 
   const data: Catalogue = {
     etag: undefined,
@@ -100,8 +101,9 @@ export function keepOfflineCopy(): void {
       meta,
       queryKey: [scope],
     } = event.query as Query;
-    if (event.type !== 'updated' || event.action.type !== 'success' || !meta?.offline || due.has(scope))
+    if (event.type !== 'updated' || event.action.type !== 'success' || !meta?.offline || due.has(scope)) {
       return;
+    }
     const catalogue = scope === 'catalogue' ? (event.action.data as Catalogue) : undefined;
     if (catalogue && savedCatalogues.has(catalogue)) return;
     if (catalogue) savedCatalogues.add(catalogue);

@@ -13,8 +13,9 @@ const reads = new Set<StockLevel[]>();
 function withNewer(levels: Levels, news: StockLevel[]): Levels {
   const merged = { ...levels };
   for (const { productId, available, version, onHand, reserved } of news) {
-    if (version > (merged[productId]?.version ?? -1))
+    if (version > (merged[productId]?.version ?? -1)) {
       merged[productId] = { available, version, onHand, reserved };
+    }
   }
   return merged;
 }

@@ -34,8 +34,9 @@ function isWorthSaving({ firstOutside, lastCheck }: Watch, next: Watch): boolean
 function judge(book: ClockBook, fixes: TimedFix[]): Verdict {
   const { duty, queue } = book;
   const stretch = stretchesIn(book).at(-1);
-  if (!duty || !stretch || stateOf(stretch, device().clock.now()) !== 'working')
+  if (!duty || !stretch || stateOf(stretch, device().clock.now()) !== 'working') {
     return { changes: {}, stillWorking: false };
+  }
 
   const { watch, departure } = watchFixes(book.watch, fixes, {
     boundary: duty.store,

@@ -31,8 +31,9 @@ async function record(type: ClockEventType): Promise<Setback | undefined> {
   };
 
   const { duty, queue } = await loadClockBook();
-  if (!duty)
+  if (!duty) {
     return { message: 'Your shifts have not loaded yet', advice: 'Connect to the internet and try again.' };
+  }
   const objection = objectionTo(event, { ...duty, latest: stretchesIn({ duty, queue }).at(-1) });
   if (objection) return objection;
 

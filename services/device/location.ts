@@ -72,7 +72,8 @@ export const location: Locator = {
     }),
 
   async stopChecks() {
-    if (await Location.hasStartedLocationUpdatesAsync(BOUNDARY_TASK))
+    if (await Location.hasStartedLocationUpdatesAsync(BOUNDARY_TASK)) {
       await Location.stopLocationUpdatesAsync(BOUNDARY_TASK);
+    }
   },
 };

@@ -18,7 +18,8 @@ import { useStore } from '@/hooks/useStores';
 import { useUser } from '@/stores/account';
 
 function ThreadCard({ thread: { id, name, unread, lastText, lastAt } }: { thread: Thread }): ReactElement {
-  const [{ timezone }, now] = [useStore(), useNow()];
+  const { timezone } = useStore();
+  const now = useNow();
   const isUnread = unread > 0;
   return (
     <Card
@@ -75,7 +76,8 @@ function Inbox(): ReactElement {
 }
 
 export default function Messages(): ReactElement {
-  const [user, { name }] = [useUser(), useStore()];
+  const user = useUser();
+  const { name } = useStore();
   return user?.role === 'staff' ? (
     <ThreadPage threadId={user.id} title="Messages" subtitle={`With the managers of ${name}`} />
   ) : (

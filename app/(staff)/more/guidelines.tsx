@@ -22,7 +22,9 @@ function GuidelineCard({
 }: {
   guideline: Guideline;
 }): ReactElement {
-  const [isManager, { timezone }, now] = [useIsManager(), useStore(), useNow()];
+  const isManager = useIsManager();
+  const { timezone } = useStore();
+  const now = useNow();
   const heading = (
     <Column grow>
       <Text variant="strong">{title}</Text>

@@ -48,7 +48,8 @@ export default function Pickups(): ReactElement {
   const [sheet, setSheet] = useState<{ hold: Reservation; firstTask: PickupTask }>();
 
   const query = (scanned || typed).trim();
-  const [queue, matches] = [usePickups(), usePickups(query || undefined)];
+  const queue = usePickups();
+  const matches = usePickups(query || undefined);
   const inLane = (wanted: PickupLane): Reservation[] =>
     queue.data?.items.filter((hold) => laneOf(hold) === wanted) ?? [];
 

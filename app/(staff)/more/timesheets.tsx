@@ -15,7 +15,9 @@ import { useWeek } from '@/hooks/useWeek';
 import { useIsManager } from '@/stores/account';
 
 export default function Timesheets(): ReactElement {
-  const [week, isManager, exporting] = [useWeek(), useIsManager(), useExportTimesheets()];
+  const week = useWeek();
+  const isManager = useIsManager();
+  const exporting = useExportTimesheets();
   const timesheets = useTimesheets(week.monday);
   const toReview = useFlaggedEntries().data?.length ?? 0;
   const [reviewing, setReviewing] = useState<TimeEntry>();

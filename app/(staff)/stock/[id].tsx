@@ -25,7 +25,8 @@ import { useIsManager } from '@/stores/account';
 import { dotted, formatPrice, formatSize } from '@/utils/format';
 
 function Counters({ product }: { product: Product }): ReactElement {
-  const [store, isManager] = [useStore(), useIsManager()];
+  const store = useStore();
+  const isManager = useIsManager();
   const [sheet, setSheet] = useState<'sale' | 'other'>();
   const { label, tone } = AVAILABILITY[availabilityOf(product.available)];
   const isShort = tone !== 'good';
@@ -55,7 +56,8 @@ function Counters({ product }: { product: Product }): ReactElement {
 
 export default function StockItem(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [read, { currency }] = [usePerfume(id), useStore()];
+  const read = usePerfume(id);
+  const { currency } = useStore();
   const [part, setPart] = useState<'history' | 'about'>('history');
   const edit = useIsManager() && (
     <IconButton

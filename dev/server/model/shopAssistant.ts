@@ -48,16 +48,18 @@ const declineOtherSubjects: Responder = ({ question }) =>
     : undefined;
 
 const explainProduct: Responder = ({ question, wishes, inStock, soldOut: [gone] }) => {
-  if (gone && !wishes.seeksAlternatives)
+  if (gone && !wishes.seeksAlternatives) {
     return reply(`${describe(gone)} It is out just now, but you can request it from its page.`);
+  }
   const discussed = inStock.filter(({ id }) => wishes.discussedIds.includes(id));
   const longest =
     /\blast/i.test(question) &&
     (discussed.find(({ family }) => LASTING_FAMILIES.test(family)) ?? discussed[0]);
-  if (longest)
+  if (longest) {
     return reply(`Probably ${longest.name}, which has the weightier base, though skin makes a difference.`, [
       longest,
     ]);
+  }
 
   const meant =
     discussed[ORDINALS.findIndex((ordinal) => question.toLowerCase().includes(ordinal))] ??
@@ -75,8 +77,9 @@ const explainNote: Responder = ({ question, inStock }) => {
   if (stockAnswer) return reply(stockAnswer[1]);
 
   const explained = terms.flatMap(({ name }) => NOTE_NOTES[name] ?? []);
-  if (explained.length === 0 || !/what('s| is| does| are)|explain|difference|tell me about/i.test(question))
+  if (explained.length === 0 || !/what('s| is| does| are)|explain|difference|tell me about/i.test(question)) {
     return undefined;
+  }
   const examples = inStock.filter((it) => terms.some((term) => answersTo(it, term))).slice(0, 2);
   const pointer =
     examples.length > 0 ? ` You can smell it in ${listed(examples.map(({ name }) => name))}.` : '';
@@ -89,10 +92,11 @@ function recommend({ wishes, inStock }: Situation): ModelReply {
     (it) => !isRuledOut(it, wishes) && (isOpenMinded || relevanceOf(it, wishes) > 0),
   );
   const [best] = fitting;
-  if (!best)
+  if (!best) {
     return reply(
       'Nothing on the shelf fits all of that today. Could you stretch the budget, or try another note?',
     );
+  }
 
   const picks = fitting
     .filter((it) => relevanceOf(it, wishes) >= relevanceOf(best, wishes) / 2 || it === best)

@@ -32,8 +32,9 @@ export function chatCompletionsModel(config: Config): LanguageModel | undefined 
       );
       const [choice] = choices;
       if (choice?.message.refusal) throw new Error('The model refused to answer');
-      if (choice?.finish_reason !== 'stop')
+      if (choice?.finish_reason !== 'stop') {
         throw new Error(`The model stopped early: ${choice?.finish_reason}`);
+      }
       return choice.message.content ?? '';
     },
   };

@@ -88,12 +88,13 @@ export async function importFile(
       : undefined;
 
     const planned = planImport(entries, products, counting);
-    if (!dryRun)
+    if (!dryRun) {
       await save(
         tx,
         order,
         planned.flatMap(({ write }) => write ?? []),
       );
+    }
     return planned;
   });
   return reportOf(sheet, fields, outcomes);

@@ -84,8 +84,9 @@ function planRow(entry: Entry, index: ProductIndex, counting: Counting | undefin
   if (entry.errors.length > 0) return { errors: entry.errors };
 
   const [match, ...others] = index.matches(entry);
-  if (others.length > 0)
+  if (others.length > 0) {
     return refuse('name', 'Several products have this name. Add the barcode or the size.');
+  }
   const earlierRow = match && index.claimOn(match)?.row;
   if (earlierRow) return refuse('name', `Row ${earlierRow} is the same product, so this row is left out.`);
 

@@ -91,12 +91,14 @@ async function readRows(file: Buffer, delimiter: string, headerNumber: number): 
 
 export async function readSheet(file: Buffer): Promise<Sheet> {
   if (file.length > importCatalogue.file.maxBytes) throw tooLarge(`${IMPORT_LIMITS.megabytes} MB`);
-  if (!isUtf8(file))
+  if (!isUtf8(file)) {
     throw invalid('file', 'This file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8"');
+  }
 
   const header = findHeader(file);
-  if (!header)
+  if (!header) {
     throw invalid('file', 'This file is empty. It needs a row of column names, then a row for each product');
+  }
   if (header.cells.length > MOST_COLUMNS) throw tooLarge(counted(MOST_COLUMNS, 'column'));
   return {
     headers: header.cells.map((cell) => cell.trim()),

@@ -7,8 +7,9 @@ import { importFile } from './importFile';
 
 export const catalogueFileRoutes: Route[] = [
   route(importCatalogue, (context, { caller, query, request }) => {
-    if (!Buffer.isBuffer(request.body))
+    if (!Buffer.isBuffer(request.body)) {
       throw invalid('file', 'Send the file as the body, with the type text/csv');
+    }
     return importFile(context, request.body, { ...query, storeId: caller.storeId, actorId: caller.id });
   }),
 

@@ -57,8 +57,9 @@ export async function flagMissingClockOuts(workplace: Workplace): Promise<void> 
     .where('checkAt', '<=', workplace.clock.now().toISOString())
     .where('counted', '=', true)
     .execute();
-  for (const clockIn of due)
+  for (const clockIn of due) {
     await transact(workplace, (tx) => suggestClockOut(tx, clockIn, 'missing_clock_out'));
+  }
 }
 
 export async function flagOpenStretch(tx: Tx, worker: Worker): Promise<void> {

@@ -65,7 +65,8 @@ function doubtsAbout(event: ClockEvent, store: Store, now: Date, hasLeft: boolea
 
 /** Things for a manager to know, which do not stop the event from counting. */
 function remarksOn(event: ClockEvent, shift: Shift | undefined): TimeFlag[] {
-  const [starts, ends] = [event.type === 'clock_in', CLOCK_STEPS[event.type].to === 'off'];
+  const starts = event.type === 'clock_in';
+  const ends = CLOCK_STEPS[event.type].to === 'off';
   return flagsWhere({
     no_shift: starts && !shift,
     unwatched: starts && event.unwatched,

@@ -59,8 +59,9 @@ export async function handOver(
 ): Promise<Reservation> {
   const { tx, hold, actor } = handling;
   if (qty > hold.qty) throw invalid('qty', `The reservation is for ${counted(hold.qty, 'bottle')}`);
-  if (qty + writeOff > hold.qty)
+  if (qty + writeOff > hold.qty) {
     throw invalid('writeOff', 'Only bottles that are not handed over can be written off');
+  }
 
   const passingThroughReady = hold.status === 'pending' && readyTimes(tx.now);
   const collected = await takeStep(tx, hold, 'collect', { ...passingThroughReady, collectedQty: qty });
@@ -79,8 +80,9 @@ export async function cancelAtCounter(
   const { tx, hold, actor } = handling;
   if (!reason) throw invalid('reason', 'Say why the reservation is cancelled');
   const lost = writeOff ?? (writesOff(reason) ? hold.qty : 0);
-  if (lost > 0 && !writesOff(reason))
+  if (lost > 0 && !writesOff(reason)) {
     throw invalid('writeOff', 'Only missing or damaged bottles are written off');
+  }
   if (lost > hold.qty) throw invalid('writeOff', `The reservation is for ${counted(hold.qty, 'bottle')}`);
 
   const cancelled = await cancelForStore(tx, hold, { reason, lost });
@@ -95,8 +97,9 @@ export async function cancelOwn({ tx, hold, actor }: Handling): Promise<Reservat
 }
 
 export async function putBack({ tx, hold }: Handling): Promise<Reservation> {
-  if (hold.putBackQty === 0)
+  if (hold.putBackQty === 0) {
     throw new Refusal('wrong_status', 'Nothing from this reservation is left to put back');
+  }
   await tx.db.updateTable('reservations').set({ putBackQty: 0 }).where('id', '=', hold.id).execute();
   announceHold(tx, hold);
   return { ...hold, putBackQty: 0 };

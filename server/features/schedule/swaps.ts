@@ -56,7 +56,8 @@ export async function makeOffer(
   const repeated = id ? await findOffer(roster, id) : undefined;
   if (repeated?.fromStaffId === actorId) return repeated;
 
-  const [fromShift, toShift] = [await readShift(roster, fromShiftId), await readShift(roster, toShiftId)];
+  const fromShift = await readShift(roster, fromShiftId);
+  const toShift = await readShift(roster, toShiftId);
   if (!fromShift.published || !toShift.published) throw notFound('shift');
   if (fromShift.staffId !== actorId) throw new Refusal('forbidden', 'You can offer only your own shift');
   if (toShift.staffId === actorId) throw invalid('toShiftId', "Choose a colleague's shift");
@@ -69,8 +70,9 @@ export async function makeOffer(
     .where('status', 'in', LIVE_SWAP_STATUSES)
     .where(involving([fromShiftId, toShiftId]))
     .executeTakeFirst();
-  if (rival)
+  if (rival) {
     throw new Refusal('already_offered', 'One of these shifts is already in a swap offer. Choose another');
+  }
   await checkBothAreFree(roster, { ...ids, fromShift, toShift });
 
   const offer = await db
@@ -102,8 +104,9 @@ async function checkIsTheirStep(
   };
   const isInvolved = is.sender || is.colleague;
   if (!isInvolved && !is.manager) throw notFound('swap offer');
-  if (!is[SWAP_STEPS[step].by])
+  if (!is[SWAP_STEPS[step].by]) {
     throw new Refusal('forbidden', `That is for the ${SWAP_STEPS[step].by} to do`);
+  }
   if (step === 'approve' && isInvolved && (await managerIdsOf(roster, offer.storeId)).length > 1) {
     throw new Refusal('forbidden', 'Another manager has to approve a swap of your own');
   }
