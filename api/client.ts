@@ -1,19 +1,30 @@
-import { refreshAccess } from '@heartnote/domain/contracts/auth';
-import { type Endpoint, type InputOf, type OutputOf, pathOf } from '@heartnote/domain/contracts/endpoint';
-import { SECOND } from '@heartnote/domain/durations';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type * as contracts from '@heartnote/domain/contracts/all';
+import type { ByAddress, InputOf, OutputOf } from '@heartnote/domain/contracts/endpoint';
+import type { AxiosRequestConfig } from 'axios';
 import { useAccount } from '@/stores/account';
-import { ApiError, asApiError, refusalOf } from './errors';
+import { refusalOf } from './errors';
+import { exchange } from './http';
 
-// Android's HTTP client has no time limit of its own.
-const http = axios.create({ timeout: 15 * SECOND });
+// Only the contracts' types are imported: building their schemas would delay the first screen.
+type Api = ByAddress<typeof contracts & typeof contracts.swapSteps>;
+type AddressWhere<Facts> = { [A in keyof Api]: Api[A] extends Facts ? A : never }[keyof Api];
+type OpenAddress = Exclude<AddressWhere<{ access: 'anyone' }>, AddressWhere<{ personalised: true }>>;
+type PersonalAddress = Exclude<keyof Api, OpenAddress>;
 
 let onSessionEnded: () => void;
 let refreshing: Promise<void> | undefined;
 
-export function configureApi(options: { baseUrl: string; onSessionEnded: () => void }): void {
-  http.defaults.baseURL = options.baseUrl;
-  onSessionEnded = options.onSessionEnded;
+export function whenSessionEnds(listener: () => void): void {
+  onSessionEnded = listener;
+}
+
+/** Calls an endpoint that answers everyone alike, so it waits for no token. Rejects with an ApiError. */
+export async function callOpen<A extends OpenAddress>(
+  address: A,
+  input: InputOf<Api[A]>,
+  options?: AxiosRequestConfig,
+): Promise<OutputOf<Api[A]>> {
+  return (await exchange<OutputOf<Api[A]>>(address, input, options)).data;
 }
 
 function isStillSignedInWith(refreshToken: string): boolean {
@@ -22,7 +33,7 @@ function isStillSignedInWith(refreshToken: string): boolean {
 
 async function refresh(refreshToken: string): Promise<void> {
   try {
-    const { accessToken } = await call(refreshAccess, { body: { refreshToken } });
+    const { accessToken } = await callOpen('POST /auth/refresh', { body: { refreshToken } });
     if (isStillSignedInWith(refreshToken)) useAccount.setState({ accessToken });
   } catch (error) {
     // Only the server's own refusal signs anyone out; a lost connection never does.
@@ -39,38 +50,19 @@ async function accessTokenOtherThan(rejected: string | null, refreshToken: strin
   return isStillSignedInWith(refreshToken) ? useAccount.getState().accessToken : null;
 }
 
-/** Like `call`, for when the status or headers matter. */
-export async function exchange<E extends Endpoint>(
-  contract: E,
-  input: InputOf<E>,
+/** Calls an endpoint as the signed-in person, retrying once after a refresh. Rejects with an ApiError. */
+export async function call<A extends PersonalAddress>(
+  address: A,
+  input: InputOf<Api[A]>,
   options: AxiosRequestConfig = {},
-): Promise<AxiosResponse<OutputOf<E>>> {
-  const { params, query, body } = input as { params?: unknown; query?: unknown; body?: unknown };
-
-  async function send(accessToken: string | null): Promise<AxiosResponse<OutputOf<E>>> {
+): Promise<OutputOf<Api[A]>> {
+  async function send(accessToken: string | null): Promise<OutputOf<Api[A]>> {
     const headers = { ...(accessToken && { authorization: `Bearer ${accessToken}` }), ...options.headers };
-    const response = await http
-      .request<OutputOf<E>>({
-        ...options,
-        method: contract.method,
-        url: pathOf(contract, params),
-        params: query,
-        data: body,
-        headers,
-      })
-      .catch((error: unknown) => {
-        throw asApiError(error);
-      });
-    // A Wi-Fi sign-in page answers 200 too.
-    if (response.status === 200 && !/json|csv/.test(String(response.headers['content-type']))) {
-      throw new ApiError();
-    }
-    return response;
+    return (await exchange<OutputOf<Api[A]>>(address, input, { ...options, headers })).data;
   }
 
   const { refreshToken } = useAccount.getState();
-  if (!refreshToken || (contract.access === 'anyone' && !contract.personalised)) return send(null);
-
+  if (!refreshToken) return send(null);
   const accessToken = await accessTokenOtherThan(null, refreshToken);
   try {
     return await send(accessToken);
@@ -80,20 +72,14 @@ export async function exchange<E extends Endpoint>(
   }
 }
 
-/** Calls an endpoint as the signed-in person, retrying once after a refresh. Rejects with an ApiError. */
-export async function call<E extends Endpoint>(
-  contract: E,
-  input: InputOf<E>,
-  options?: AxiosRequestConfig,
-): Promise<OutputOf<E>> {
-  return (await exchange(contract, input, options)).data;
-}
-
 export async function itemsOf<Item>(list: Promise<{ items: Item[] }>): Promise<Item[]> {
   return (await list).items;
 }
 
 /** Decoding drops the byte-order mark, without which a spreadsheet misreads accents. */
-export async function download<E extends Endpoint>(contract: E, input: InputOf<E>): Promise<string> {
-  return String(await call(contract, input)).replace(/^\ufeff?/, '\ufeff');
+export async function download<A extends PersonalAddress>(
+  address: A,
+  input: InputOf<Api[A]>,
+): Promise<string> {
+  return String(await call(address, input)).replace(/^\ufeff?/, '\ufeff');
 }

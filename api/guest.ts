@@ -1,4 +1,4 @@
-import { DEVICE_HEADER } from '@heartnote/domain/contracts/assistant';
+import { DEVICE_HEADER } from '@heartnote/domain/contracts/endpoint';
 import type { AxiosRequestConfig } from 'axios';
 import { useAccount } from '@/stores/account';
 

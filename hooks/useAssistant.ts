@@ -1,4 +1,4 @@
-import { askAssistant, clearChat, listChat, reportReply } from '@heartnote/domain/contracts/assistant';
+import { type listChat } from '@heartnote/domain/contracts/assistant';
 import type { OutputOf } from '@heartnote/domain/contracts/endpoint';
 import { MINUTE } from '@heartnote/domain/durations';
 import type { QueryKey } from '@tanstack/react-query';
@@ -18,7 +18,7 @@ function useChatKey(): QueryKey {
 export function useChat(): Read<OutputOf<typeof listChat>> {
   return usePagedRead({
     key: useChatKey(),
-    fetch: (cursor) => call(listChat, { query: { cursor } }, fromThisDevice()),
+    fetch: (cursor) => call('GET /assistant', { query: { cursor } }, fromThisDevice()),
     oldestFirst: true,
   });
 }
@@ -26,7 +26,7 @@ export function useChat(): Read<OutputOf<typeof listChat>> {
 export function useChatOutbox(): Outbox {
   const storeId = useStore().id;
   return useOutbox(useChatKey(), (draft) =>
-    call(askAssistant, { body: { ...draft, storeId } }, { ...fromThisDevice(), timeout: MINUTE }),
+    call('POST /assistant', { body: { ...draft, storeId } }, { ...fromThisDevice(), timeout: MINUTE }),
   );
 }
 
@@ -34,7 +34,8 @@ export function useClearChat(reaction: Reaction<void>): Change<void> {
   const queryKey = useChatKey();
   return useChange({
     ...reaction,
-    send: () => call(clearChat, {}, fromThisDevice()).then(() => queryClient.resetQueries({ queryKey })),
+    send: () =>
+      call('DELETE /assistant', {}, fromThisDevice()).then(() => queryClient.resetQueries({ queryKey })),
   });
 }
 
@@ -43,7 +44,7 @@ export function useReportReply(reaction: Reaction<void>): Change<string> {
   return useChange({
     ...reaction,
     send: (id) =>
-      call(reportReply, { params: { id } }, fromThisDevice()).then(() =>
+      call('POST /assistant/:id/report', { params: { id } }, fromThisDevice()).then(() =>
         queryClient.invalidateQueries({ queryKey }),
       ),
   });

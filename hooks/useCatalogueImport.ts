@@ -1,9 +1,6 @@
-import {
-  IMPORT_LIMITS,
-  importCatalogue,
-  type ImportReport,
-} from '@heartnote/domain/contracts/catalogueFiles';
+import type { ImportReport } from '@heartnote/domain/contracts/catalogueFiles';
 import { MINUTE } from '@heartnote/domain/durations';
+import { IMPORT_LIMITS, explainImportLimit } from '@heartnote/domain/limits';
 import type { ProductField } from '@heartnote/domain/productFields';
 import { useState } from 'react';
 import { call } from '@/api/client';
@@ -40,19 +37,16 @@ export function useCatalogueImport(): CatalogueImport {
 
   async function send(upload: Upload): Promise<Imported> {
     const { file, dryRun, count, columns } = upload;
-    if (file.size > importCatalogue.file.maxBytes) {
-      throw new ApiError({
-        code: 'too_large',
-        message: `A file can have at most ${IMPORT_LIMITS.megabytes} MB. Split it and import each part`,
-      });
+    if (file.size > IMPORT_LIMITS.bytes) {
+      throw new ApiError({ code: 'too_large', message: explainImportLimit('bytes') });
     }
     setSent(0);
     const input = {
       query: { dryRun: String(dryRun), count: String(count), columns: columns?.join() },
       body: await file.read(),
     };
-    const report = await call(importCatalogue, input, {
-      headers: { 'content-type': importCatalogue.file.mediaType },
+    const report = await call('POST /products/import', input, {
+      headers: { 'content-type': 'text/csv' },
       timeout: 5 * MINUTE,
       onUploadProgress: ({ progress = 0 }) => setSent(progress),
     });

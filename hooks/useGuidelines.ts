@@ -1,11 +1,5 @@
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
-import {
-  createGuideline,
-  deleteGuideline,
-  type Guideline,
-  listGuidelines,
-  updateGuideline,
-} from '@heartnote/domain/contracts/guidelines';
+import { type createGuideline, type Guideline } from '@heartnote/domain/contracts/guidelines';
 import { call, itemsOf } from '@/api/client';
 import { type Change, type Reaction, useChange } from './useChange';
 import { type Read, useRead } from './useRead';
@@ -14,7 +8,7 @@ import { useSaveRecord } from './useSaveRecord';
 export function useGuidelines(): Read<Guideline[]> {
   return useRead({
     key: ['account', 'guidelines'],
-    fetch: () => itemsOf(call(listGuidelines, {})),
+    fetch: () => itemsOf(call('GET /guidelines', {})),
     refreshOn: ['guideline'],
   });
 }
@@ -25,8 +19,8 @@ export function useSaveGuideline(
 ): Change<BodyOf<typeof createGuideline>> {
   return useSaveRecord(existingId, {
     ...reaction,
-    create: (body) => call(createGuideline, { body }),
-    update: (id, body) => call(updateGuideline, { params: { id }, body }),
+    create: (body) => call('POST /guidelines', { body }),
+    update: (id, body) => call('PATCH /guidelines/:id', { params: { id }, body }),
     refreshes: ['guideline'],
   });
 }
@@ -34,7 +28,7 @@ export function useSaveGuideline(
 export function useDeleteGuideline(reaction: Reaction<unknown>): Change<string> {
   return useChange({
     ...reaction,
-    send: (id) => call(deleteGuideline, { params: { id } }),
+    send: (id) => call('DELETE /guidelines/:id', { params: { id } }),
     refreshes: ['guideline'],
   });
 }

@@ -1,11 +1,5 @@
 import type { OutputOf } from '@heartnote/domain/contracts/endpoint';
-import {
-  listMessages,
-  listThreads,
-  markThreadRead,
-  sendMessage,
-  type Thread,
-} from '@heartnote/domain/contracts/messages';
+import { type listMessages, type Thread } from '@heartnote/domain/contracts/messages';
 import type { QueryKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
@@ -24,7 +18,7 @@ function keyOf(threadId: string | undefined): QueryKey {
 export function useInbox(): Read<Thread[]> {
   return useRead({
     key: ['account', 'inbox'],
-    fetch: () => itemsOf(call(listThreads, {})),
+    fetch: () => itemsOf(call('GET /threads', {})),
     refreshOn: ['message', 'team'],
     enabled: useIsManager(),
   });
@@ -33,7 +27,7 @@ export function useInbox(): Read<Thread[]> {
 export function useThread(threadId: string | undefined): Read<OutputOf<typeof listMessages>> {
   return usePagedRead({
     key: keyOf(threadId),
-    fetch: (cursor) => call(listMessages, { query: { threadId, cursor } }),
+    fetch: (cursor) => call('GET /messages', { query: { threadId, cursor } }),
     refreshOn: ['message'],
     oldestFirst: true,
     enabled: threadId !== undefined,
@@ -41,7 +35,7 @@ export function useThread(threadId: string | undefined): Read<OutputOf<typeof li
 }
 
 export function useThreadOutbox(threadId: string): Outbox {
-  return useOutbox(keyOf(threadId), (draft) => call(sendMessage, { body: { ...draft, threadId } }));
+  return useOutbox(keyOf(threadId), (draft) => call('POST /messages', { body: { ...draft, threadId } }));
 }
 
 export function useMarkReadWhileInView(threadId: string): void {
@@ -51,7 +45,9 @@ export function useMarkReadWhileInView(threadId: string): void {
   useEffect(() => {
     if (!thread?.unread || !isFocused || !isInForeground) return;
     inBackground(
-      call(markThreadRead, { params: { id: threadId } }).then(() => refreshWhere(dependsOn(['message']))),
+      call('POST /threads/:id/read', { params: { id: threadId } }).then(() =>
+        refreshWhere(dependsOn(['message'])),
+      ),
     );
   }, [thread, threadId, isFocused, isInForeground]);
 }

@@ -1,10 +1,5 @@
 import type { OutputOf } from '@heartnote/domain/contracts/endpoint';
-import {
-  listNotices,
-  markNoticesRead,
-  type Notice,
-  type NoticeSubject,
-} from '@heartnote/domain/contracts/notices';
+import { type listNotices, type Notice, type NoticeSubject } from '@heartnote/domain/contracts/notices';
 import { type Href, router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { call } from '@/api/client';
@@ -19,14 +14,14 @@ export function useNotices(): Read<OutputOf<typeof listNotices>> {
   const user = useUser();
   return usePagedRead({
     key: ['account', 'notices', user?.id],
-    fetch: (cursor) => call(listNotices, { query: { cursor } }),
+    fetch: (cursor) => call('GET /notices', { query: { cursor } }),
     refreshOn: ['notice'],
     enabled: Boolean(user),
   });
 }
 
 export function useMarkNoticesRead(): Change<void> {
-  return useChange({ send: () => call(markNoticesRead, {}), refreshes: ['notice'], inline: true });
+  return useChange({ send: () => call('POST /notices/read', {}), refreshes: ['notice'], inline: true });
 }
 
 /** The screen that a notice is about, if the person's role has it. */
@@ -77,7 +72,7 @@ export function useNoticeAlerts(): void {
   useEffect(() => {
     // A push carries only its title and body, so those are what find the notice.
     async function open({ title, body }: { title: string | null; body: string | null }): Promise<void> {
-      const { items } = await call(listNotices, { query: {} });
+      const { items } = await call('GET /notices', { query: {} });
       const notice = items.find((it) => it.title === title && it.body === body);
       if (notice) openNotice(notice);
     }

@@ -1,13 +1,5 @@
 import type { Paged } from '@heartnote/domain/contracts/fields';
-import {
-  cancelRequest,
-  closeRequest,
-  createRequest,
-  getRequest,
-  listRequestQueue,
-  listRequests,
-  type StockRequest,
-} from '@heartnote/domain/contracts/requests';
+import type { StockRequest } from '@heartnote/domain/contracts/requests';
 import { call, itemsOf } from '@/api/client';
 import { useIsManager, useUser } from '@/stores/account';
 import { type Change, type Reaction, useChange } from './useChange';
@@ -17,7 +9,7 @@ export function useMyRequests(): Read<Paged<StockRequest>> {
   const user = useUser();
   return usePagedRead({
     key: ['account', 'requests', user?.id],
-    fetch: (cursor) => call(listRequests, { query: { cursor } }),
+    fetch: (cursor) => call('GET /stock-requests', { query: { cursor } }),
     refreshOn: ['request'],
     enabled: Boolean(user),
   });
@@ -26,20 +18,23 @@ export function useMyRequests(): Read<Paged<StockRequest>> {
 export function useRequestQueue(): Read<StockRequest[]> {
   return useRead({
     key: ['account', 'requestQueue'],
-    fetch: () => itemsOf(call(listRequestQueue, {})),
+    fetch: () => itemsOf(call('GET /stock-requests/queue', {})),
     refreshOn: ['request'],
     enabled: useIsManager(),
   });
 }
 
 export function useRequest(id: string): Read<StockRequest> {
-  return useRead({ key: ['account', 'request', id], fetch: () => call(getRequest, { params: { id } }) });
+  return useRead({
+    key: ['account', 'request', id],
+    fetch: () => call('GET /stock-requests/:id', { params: { id } }),
+  });
 }
 
 export function useAskFor(productId: string, reaction: Reaction<StockRequest>): Change<string> {
   return useChange({
     ...reaction,
-    send: (note) => call(createRequest, { body: { productId, note } }),
+    send: (note) => call('POST /stock-requests', { body: { productId, note } }),
     refreshes: ['request', 'catalogue'],
   });
 }
@@ -47,7 +42,7 @@ export function useAskFor(productId: string, reaction: Reaction<StockRequest>): 
 export function useEndRequest(id: string, reaction: Reaction<StockRequest>): Change<'cancel' | 'close'> {
   return useChange({
     ...reaction,
-    send: (how) => call(how === 'cancel' ? cancelRequest : closeRequest, { params: { id } }),
+    send: (how) => call(`POST /stock-requests/:id/${how}`, { params: { id } }),
     refreshes: ['request'],
   });
 }

@@ -1,14 +1,9 @@
 import type { BodyOf, OutputOf } from '@heartnote/domain/contracts/endpoint';
 import type { Paged } from '@heartnote/domain/contracts/fields';
 import {
-  cancelReservation,
-  collectReservation,
-  confirmPutBack,
-  createReservation,
-  getReservation,
-  listPickups,
-  listReservations,
-  markReady,
+  type cancelReservation,
+  type collectReservation,
+  type listPickups,
   type Reservation,
 } from '@heartnote/domain/contracts/reservations';
 import type { QueryKey } from '@tanstack/react-query';
@@ -29,7 +24,7 @@ export function useMyReservations(): Read<Paged<Reservation>> {
   const user = useUser();
   return usePagedRead({
     key: ['account', 'reservations', user?.id],
-    fetch: (cursor) => call(listReservations, { query: { cursor } }),
+    fetch: (cursor) => call('GET /reservations', { query: { cursor } }),
     refreshOn: ['reservation'],
     offline: true,
     enabled: Boolean(user),
@@ -42,7 +37,7 @@ export function useReservation(id: string): Read<Reservation> {
   const listed = mine.data?.items.find((hold) => hold.id === id);
   const fetched = useRead({
     key: keyOf(id),
-    fetch: () => call(getReservation, { params: { id } }),
+    fetch: () => call('GET /reservations/:id', { params: { id } }),
     refreshOn: ['reservation'],
     enabled: !listed,
   });
@@ -52,7 +47,7 @@ export function useReservation(id: string): Read<Reservation> {
 export function useReserve(productId: string, reaction: Reaction<Reservation>): Change<number> {
   const [id, renewId] = useClientId();
   async function send(qty: number): Promise<Reservation> {
-    const hold = await call(createReservation, { body: { id, productId, qty } });
+    const hold = await call('POST /reservations', { body: { id, productId, qty } });
     queryClient.setQueryData(keyOf(hold.id), hold);
     renewId();
     inBackground(notificationAsync(NotificationFeedbackType.Success));
@@ -67,7 +62,7 @@ export function useCancelHold(
 ): Change<BodyOf<typeof cancelReservation>> {
   return useChange({
     ...reaction,
-    send: (body) => call(cancelReservation, { params: { id }, body }),
+    send: (body) => call('POST /reservations/:id/cancel', { params: { id }, body }),
     refreshes: ['reservation'],
   });
 }
@@ -78,15 +73,15 @@ export function useCollectHold(
 ): Change<BodyOf<typeof collectReservation>> {
   return useChange({
     ...reaction,
-    send: (body) => call(collectReservation, { params: { id }, body }),
+    send: (body) => call('POST /reservations/:id/collect', { params: { id }, body }),
     refreshes: ['reservation'],
   });
 }
 
-export function useHoldStep(id: string, reaction: Reaction<Reservation>): Change<'ready' | 'putBack'> {
+export function useHoldStep(id: string, reaction: Reaction<Reservation>): Change<'ready' | 'put-back'> {
   return useChange({
     ...reaction,
-    send: (step) => call(step === 'ready' ? markReady : confirmPutBack, { params: { id } }),
+    send: (step) => call(`POST /reservations/:id/${step}`, { params: { id } }),
     refreshes: ['reservation'],
   });
 }
@@ -95,7 +90,7 @@ export function useHoldStep(id: string, reaction: Reaction<Reservation>): Change
 export function usePickups(q?: string): Read<OutputOf<typeof listPickups>> {
   return usePagedRead({
     key: ['account', 'pickups', q],
-    fetch: (cursor) => call(listPickups, { query: { q, cursor } }),
+    fetch: (cursor) => call('GET /pickups', { query: { q, cursor } }),
     refreshOn: ['reservation'],
     offline: !q,
   });

@@ -1,14 +1,6 @@
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
-import {
-  copyLastWeek,
-  createShift,
-  deleteShift,
-  listShifts,
-  publishWeek,
-  type Shift,
-  updateShift,
-} from '@heartnote/domain/contracts/shifts';
-import { listSwaps, offerSwap, type SwapOffer, swapSteps } from '@heartnote/domain/contracts/swaps';
+import { type createShift, type Shift } from '@heartnote/domain/contracts/shifts';
+import type { SwapOffer } from '@heartnote/domain/contracts/swaps';
 import { addDays, type Day } from '@heartnote/domain/storeTime';
 import type { SwapStep } from '@heartnote/domain/swaps';
 import { call, itemsOf } from '@/api/client';
@@ -21,7 +13,7 @@ import { useSaveRecord } from './useSaveRecord';
 export function useShifts(from: Day, days: number): Read<Shift[]> {
   return useRead({
     key: ['account', 'shifts', from, days],
-    fetch: () => itemsOf(call(listShifts, { query: { from, to: addDays(from, days) } })),
+    fetch: () => itemsOf(call('GET /shifts', { query: { from, to: addDays(from, days) } })),
     refreshOn: ['shift', 'team'],
   });
 }
@@ -32,8 +24,8 @@ export function useSaveShift(
 ): Change<BodyOf<typeof createShift>> {
   return useSaveRecord(existingId, {
     ...reaction,
-    create: (body) => call(createShift, { body }),
-    update: (id, body) => call(updateShift, { params: { id }, body }),
+    create: (body) => call('POST /shifts', { body }),
+    update: (id, body) => call('PATCH /shifts/:id', { params: { id }, body }),
     refreshes: ['shift', 'swap'],
   });
 }
@@ -41,7 +33,7 @@ export function useSaveShift(
 export function useDeleteShift(reaction: Reaction<unknown>): Change<string> {
   return useChange({
     ...reaction,
-    send: (id) => call(deleteShift, { params: { id } }),
+    send: (id) => call('DELETE /shifts/:id', { params: { id } }),
     refreshes: ['shift', 'swap'],
   });
 }
@@ -49,7 +41,7 @@ export function useDeleteShift(reaction: Reaction<unknown>): Change<string> {
 export function useCopyLastWeek(reaction: Reaction<{ copied: number; skipped: number }>): Change<Day> {
   return useChange({
     ...reaction,
-    send: (week) => call(copyLastWeek, { body: { week } }),
+    send: (week) => call('POST /shifts/copy-last-week', { body: { week } }),
     refreshes: ['shift'],
   });
 }
@@ -57,7 +49,7 @@ export function useCopyLastWeek(reaction: Reaction<{ copied: number; skipped: nu
 export function usePublishWeek(reaction: Reaction<unknown>): Change<Day> {
   return useChange({
     ...reaction,
-    send: (week) => call(publishWeek, { body: { week } }),
+    send: (week) => call('POST /shifts/publish', { body: { week } }),
     refreshes: ['shift'],
   });
 }
@@ -65,7 +57,7 @@ export function usePublishWeek(reaction: Reaction<unknown>): Change<Day> {
 export function useSwaps(): Read<SwapOffer[]> {
   return useRead({
     key: ['account', 'swaps'],
-    fetch: () => itemsOf(call(listSwaps, {})),
+    fetch: () => itemsOf(call('GET /swaps', {})),
     refreshOn: ['swap'],
   });
 }
@@ -74,7 +66,7 @@ export function useOfferSwap(fromShiftId: string, reaction: Reaction<SwapOffer>)
   const [id] = useClientId();
   return useChange({
     ...reaction,
-    send: (toShiftId) => call(offerSwap, { body: { id, fromShiftId, toShiftId } }),
+    send: (toShiftId) => call('POST /swaps', { body: { id, fromShiftId, toShiftId } }),
     refreshes: ['swap'],
   });
 }
@@ -82,7 +74,7 @@ export function useOfferSwap(fromShiftId: string, reaction: Reaction<SwapOffer>)
 export function useSwapStep(id: string, reaction: Reaction<SwapOffer>): Change<SwapStep> {
   return useChange({
     ...reaction,
-    send: (step) => call(swapSteps[step], { params: { id } }),
+    send: (step) => call(`POST /swaps/:id/${step}`, { params: { id } }),
     refreshes: ['swap', 'shift'],
   });
 }

@@ -1,16 +1,11 @@
-import {
-  getProduct,
-  listBranchesWith,
-  type Perfume,
-  type Product,
-} from '@heartnote/domain/contracts/catalogue';
+import { type listBranchesWith, type Perfume, type Product } from '@heartnote/domain/contracts/catalogue';
 import type { OutputOf } from '@heartnote/domain/contracts/endpoint';
 import { dayOf, wallClock } from '@heartnote/domain/storeTime';
 import { formatDate } from '@heartnote/domain/timeText';
 import type { QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { type Catalogue, fetchCatalogue } from '@/api/catalogue';
-import { call, itemsOf } from '@/api/client';
+import { call, itemsOf, callOpen } from '@/api/client';
 import { queryClient } from '@/services/cache/queryClient';
 import { fetchLevels, type Levels, STOCK_KEY } from '@/services/cache/stockLevels';
 import { useIsOnTeam } from '@/stores/account';
@@ -71,7 +66,7 @@ export function usePerfume(id: string): Read<Product> {
   const listed = useMemo(() => perfumes?.find((perfume) => perfume.id === id), [perfumes, id]);
   const fetched = useRead({
     key: ['account', 'product', id],
-    fetch: () => call(getProduct, { params: { id } }),
+    fetch: () => call('GET /products/:id', { params: { id } }),
     refreshOn: ['catalogue', 'stock'],
     enabled: !listed,
   });
@@ -87,14 +82,14 @@ export function useProductRecord(id: string): Read<Product> {
   const [visit] = useClientId();
   return useRead({
     key: ['account', 'product', id, visit],
-    fetch: () => call(getProduct, { params: { id } }),
+    fetch: () => call('GET /products/:id', { params: { id } }),
   });
 }
 
 export function useBranchesWith(id: string): Read<OutputOf<typeof listBranchesWith>['items']> {
   return useRead({
     key: ['public', 'branches', id],
-    fetch: () => itemsOf(call(listBranchesWith, { params: { id } })),
+    fetch: () => itemsOf(callOpen('GET /products/:id/branches', { params: { id } })),
     refreshOn: ['catalogue'],
   });
 }

@@ -1,8 +1,7 @@
-import { updateMe } from '@heartnote/domain/contracts/account';
-import { sendCode, verifyCode } from '@heartnote/domain/contracts/auth';
+import { type verifyCode } from '@heartnote/domain/contracts/auth';
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
 import { after, SECOND } from '@heartnote/domain/durations';
-import { call } from '@/api/client';
+import { call, callOpen } from '@/api/client';
 import { refusalOf } from '@/api/errors';
 import { fromThisDevice } from '@/api/guest';
 import { device } from '@/services/device/ports';
@@ -15,7 +14,7 @@ export interface SentCode {
 }
 
 async function askForCode(typed: string): Promise<SentCode> {
-  const { phone, resendInSeconds } = await call(sendCode, { body: { phone: typed } }).catch(
+  const { phone, resendInSeconds } = await callOpen('POST /auth/code', { body: { phone: typed } }).catch(
     (error: unknown) => {
       // A code sent moments ago still works, so the person goes on to enter it.
       const wait = refusalOf(error, 'too_soon')?.resendInSeconds;
@@ -34,10 +33,10 @@ export function useVerifyCode(reaction: Reaction<void>): Change<BodyOf<typeof ve
   return useChange({
     ...reaction,
     inline: true,
-    send: async (body) => beginSession(await call(verifyCode, { body }, fromThisDevice())),
+    send: async (body) => beginSession(await callOpen('POST /auth/verify', { body }, fromThisDevice())),
   });
 }
 
 export function useRename(reaction: Reaction<void>): Change<{ name: string }> {
-  return useChange({ ...reaction, send: async (body) => adoptProfile(await call(updateMe, { body })) });
+  return useChange({ ...reaction, send: async (body) => adoptProfile(await call('PATCH /me', { body })) });
 }

@@ -1,17 +1,11 @@
 import type { Perfume, Product } from '@heartnote/domain/contracts/catalogue';
-import { exportCatalogue } from '@heartnote/domain/contracts/catalogueFiles';
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
 import type { Paged } from '@heartnote/domain/contracts/fields';
 import type { Reservation } from '@heartnote/domain/contracts/reservations';
 import {
-  adjustStock,
-  createProduct,
-  findByBarcode,
-  listArchived,
-  listProductHolds,
-  listStockHistory,
+  type adjustStock,
+  type createProduct,
   type StockMovement,
-  updateProduct,
 } from '@heartnote/domain/contracts/stockroom';
 import { call, download, itemsOf } from '@/api/client';
 import { device } from '@/services/device/ports';
@@ -23,7 +17,7 @@ import { useSaveRecord } from './useSaveRecord';
 export function useProductHolds(id: string): Read<Reservation[]> {
   return useRead({
     key: ['account', 'holds', id],
-    fetch: () => itemsOf(call(listProductHolds, { params: { id } })),
+    fetch: () => itemsOf(call('GET /products/:id/holds', { params: { id } })),
     refreshOn: ['reservation'],
   });
 }
@@ -31,7 +25,7 @@ export function useProductHolds(id: string): Read<Reservation[]> {
 export function useStockHistory(id: string): Read<Paged<StockMovement>> {
   return usePagedRead({
     key: ['account', 'history', id],
-    fetch: (cursor) => call(listStockHistory, { params: { id }, query: { cursor } }),
+    fetch: (cursor) => call('GET /products/:id/history', { params: { id }, query: { cursor } }),
     refreshOn: ['stock', 'catalogue'],
   });
 }
@@ -39,13 +33,13 @@ export function useStockHistory(id: string): Read<Paged<StockMovement>> {
 export function useArchived(): Read<Perfume[]> {
   return useRead({
     key: ['account', 'archived'],
-    fetch: () => itemsOf(call(listArchived, {})),
+    fetch: () => itemsOf(call('GET /products/archived', {})),
     refreshOn: ['catalogue'],
   });
 }
 
 export function useBarcodeLookup(reaction: Reaction<Product>): Change<string> {
-  return useChange({ ...reaction, send: (code) => call(findByBarcode, { params: { code } }) });
+  return useChange({ ...reaction, send: (code) => call('GET /barcodes/:code', { params: { code } }) });
 }
 
 export function useAdjustStock(
@@ -55,7 +49,7 @@ export function useAdjustStock(
   const [id] = useClientId();
   return useChange({
     ...reaction,
-    send: (body) => call(adjustStock, { params: { id: productId }, body: { ...body, id } }),
+    send: (body) => call('POST /products/:id/stock', { params: { id: productId }, body: { ...body, id } }),
     refreshes: ['catalogue', 'reservation'],
   });
 }
@@ -66,8 +60,8 @@ export function useSaveProduct(
 ): Change<BodyOf<typeof createProduct>> {
   return useSaveRecord(existingId, {
     ...reaction,
-    create: (body) => call(createProduct, { body }),
-    update: (id, body) => call(updateProduct, { params: { id }, body }),
+    create: (body) => call('POST /products', { body }),
+    update: (id, body) => call('PATCH /products/:id', { params: { id }, body }),
     refreshes: ['catalogue'],
   });
 }
@@ -75,13 +69,13 @@ export function useSaveProduct(
 export function useArchiveProduct(id: string, reaction: Reaction<Product>): Change<boolean> {
   return useChange({
     ...reaction,
-    send: (archived) => call(updateProduct, { params: { id }, body: { archived } }),
+    send: (archived) => call('PATCH /products/:id', { params: { id }, body: { archived } }),
     refreshes: ['catalogue'],
   });
 }
 
 export function useExportCatalogue(): Change<void> {
   return useChange({
-    send: async () => device().files.shareCsv('catalogue.csv', await download(exportCatalogue, {})),
+    send: async () => device().files.shareCsv('catalogue.csv', await download('GET /products/export', {})),
   });
 }

@@ -1,6 +1,6 @@
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
-import { listStores, type Store, updateStore } from '@heartnote/domain/contracts/stores';
-import { call, itemsOf } from '@/api/client';
+import { type Store, type updateStore } from '@heartnote/domain/contracts/stores';
+import { call, itemsOf, callOpen } from '@/api/client';
 import { useAccount } from '@/stores/account';
 import { useVisit } from '@/stores/visit';
 import { type Change, type Reaction, useChange } from './useChange';
@@ -9,7 +9,7 @@ import { type Read, useRead } from './useRead';
 export function useStores(): Read<Store[]> {
   return useRead({
     key: ['public', 'stores'],
-    fetch: () => itemsOf(call(listStores, {})),
+    fetch: () => itemsOf(callOpen('GET /stores', {})),
     refreshOn: ['store'],
     offline: true,
   });
@@ -33,7 +33,7 @@ export function useStore(id?: string): Store {
 export function useSaveStore(id: string, reaction: Reaction<Store>): Change<BodyOf<typeof updateStore>> {
   return useChange({
     ...reaction,
-    send: (body) => call(updateStore, { params: { id }, body }),
+    send: (body) => call('PATCH /stores/:id', { params: { id }, body }),
     refreshes: ['store'],
   });
 }

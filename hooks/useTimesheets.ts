@@ -1,12 +1,5 @@
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
-import {
-  exportTimesheets,
-  listFlaggedEntries,
-  listTimesheets,
-  reviewEntry,
-  type TimeEntry,
-  type Timesheet,
-} from '@heartnote/domain/contracts/timeEntries';
+import { type reviewEntry, type TimeEntry, type Timesheet } from '@heartnote/domain/contracts/timeEntries';
 import type { Day } from '@heartnote/domain/storeTime';
 import { call, download, itemsOf } from '@/api/client';
 import { device } from '@/services/device/ports';
@@ -17,7 +10,7 @@ import { type Read, useRead } from './useRead';
 export function useTimesheets(week: Day): Read<Timesheet[]> {
   return useRead({
     key: ['account', 'timesheets', week],
-    fetch: () => itemsOf(call(listTimesheets, { query: { week } })),
+    fetch: () => itemsOf(call('GET /timesheets', { query: { week } })),
     refreshOn: ['time_entry', 'team'],
   });
 }
@@ -25,7 +18,7 @@ export function useTimesheets(week: Day): Read<Timesheet[]> {
 export function useFlaggedEntries(): Read<TimeEntry[]> {
   return useRead({
     key: ['account', 'flagged'],
-    fetch: () => itemsOf(call(listFlaggedEntries, {})),
+    fetch: () => itemsOf(call('GET /time-entries/flagged', {})),
     refreshOn: ['time_entry'],
     enabled: useIsManager(),
   });
@@ -37,7 +30,7 @@ export function useReviewEntry(
 ): Change<BodyOf<typeof reviewEntry>> {
   return useChange({
     ...reaction,
-    send: (body) => call(reviewEntry, { params: { id }, body }),
+    send: (body) => call('POST /time-entries/:id/review', { params: { id }, body }),
     refreshes: ['time_entry'],
   });
 }
@@ -45,6 +38,9 @@ export function useReviewEntry(
 export function useExportTimesheets(): Change<Day> {
   return useChange({
     send: async (week) =>
-      device().files.shareCsv(`hours-${week}.csv`, await download(exportTimesheets, { query: { week } })),
+      device().files.shareCsv(
+        `hours-${week}.csv`,
+        await download('GET /timesheets/export', { query: { week } }),
+      ),
   });
 }

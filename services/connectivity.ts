@@ -1,22 +1,22 @@
-import { checkHealth } from '@heartnote/domain/contracts/health';
 import { SECOND } from '@heartnote/domain/durations';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { call } from '@/api/client';
+import { callOpen } from '@/api/client';
 
 /** Either state is null while unknown. Android calls a filtered Wi-Fi unreachable, so that verdict is checked. */
 async function canReachServer({ isConnected, isInternetReachable }: NetInfoState): Promise<boolean> {
   if (isConnected === false) return false;
   return (
-    isInternetReachable !== false || call(checkHealth, {}, { timeout: 2 * SECOND }).then(Boolean, () => false)
+    isInternetReachable !== false ||
+    callOpen('GET /health', {}, { timeout: 2 * SECOND }).then(Boolean, () => false)
   );
 }
 
 /** "Online" means that our own server answers. Left alone, NetInfo would ask Google. */
 export function watchConnectivity(apiUrl: string): void {
   NetInfo.configure({
-    reachabilityUrl: apiUrl + checkHealth.path,
+    reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: ({ status }) => Promise.resolve(status === 200),
     reachabilityShortTimeout: 2 * SECOND,
     useNativeReachability: false,

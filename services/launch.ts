@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { configureApi } from '@/api/client';
+import { whenSessionEnds } from '@/api/client';
+import { setApiUrl } from '@/api/http';
 import { useAccount } from '@/stores/account';
 import { loadClockBook } from '@/stores/clockBook';
 import { useVisit } from '@/stores/visit';
@@ -15,7 +16,8 @@ let opening: Promise<void> | undefined;
 /** All that the background check needs, when the system starts the app with no screen. */
 export function wireUp(ports: DevicePorts): void {
   plugInDevice(ports);
-  configureApi({ baseUrl: ports.apiUrl, onSessionEnded: () => inBackground(endSession('expired')) });
+  setApiUrl(ports.apiUrl);
+  whenSessionEnds(() => inBackground(endSession('expired')));
 }
 
 async function open(): Promise<void> {

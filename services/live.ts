@@ -1,6 +1,5 @@
-import { getMe } from '@heartnote/domain/contracts/account';
-import { HEARTBEAT_INTERVAL, LIVE_PATH, type LiveEvent } from '@heartnote/domain/contracts/live';
 import { MINUTE, SECOND } from '@heartnote/domain/durations';
+import { HEARTBEAT_INTERVAL, LIVE_PATH, type LiveEvent } from '@heartnote/domain/live';
 import { call } from '@/api/client';
 import { useAccount } from '@/stores/account';
 import { dependsOn, refreshWhere } from './cache/queryClient';
@@ -19,7 +18,7 @@ function refreshLiveData(): void {
 
 /** A change of role only closes the socket, so it is looked for on either side of connecting. */
 async function checkProfile(): Promise<void> {
-  if (useAccount.getState().user) inBackground(adoptProfile(await call(getMe, {})));
+  if (useAccount.getState().user) inBackground(adoptProfile(await call('GET /me', {})));
 }
 
 /** Doubles up to 15 s, with jitter so that a restarted server is not met by every phone at once. */

@@ -1,4 +1,3 @@
-import { registerPushToken } from '@heartnote/domain/contracts/notices';
 import { call } from '@/api/client';
 import { device } from './device/ports';
 
@@ -7,7 +6,7 @@ export async function registerForPush(): Promise<void> {
   const token = await device()
     .notifications.pushToken()
     .catch(() => null);
-  if (token) await call(registerPushToken, { body: token });
+  if (token) await call('POST /push-tokens', { body: token });
 }
 
 /** Asked when there is first something to be told of: a reservation, a request or a place on the team. */

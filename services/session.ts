@@ -1,6 +1,6 @@
-import { deleteMe, updateMe, type User } from '@heartnote/domain/contracts/account';
-import { revokeSession, type SignedIn } from '@heartnote/domain/contracts/auth';
-import { call } from '@/api/client';
+import type { User } from '@heartnote/domain/contracts/account';
+import type { SignedIn } from '@heartnote/domain/contracts/auth';
+import { call, callOpen } from '@/api/client';
 import { useAccount } from '@/stores/account';
 import { useVisit } from '@/stores/visit';
 import { forgetAccountData, saveOfflineCopy } from './cache/offlineCopy';
@@ -58,7 +58,7 @@ export async function finishSignOut(): Promise<void> {
   const { keychain, notifications } = device();
   const refreshToken = await keychain.read('tokenToRevoke');
   if (!refreshToken) return;
-  await call(revokeSession, { body: { refreshToken } });
+  await callOpen('POST /auth/sign-out', { body: { refreshToken } });
   await keychain.remove('tokenToRevoke');
   if (!useAccount.getState().user) await notifications.reset();
 }
@@ -66,7 +66,7 @@ export async function finishSignOut(): Promise<void> {
 export async function deleteAccount(): Promise<void> {
   // After this there is no signing in again to send them.
   await sendClockQueue();
-  await call(deleteMe, {});
+  await call('DELETE /me', {});
   await endSession('signedOut');
 }
 
@@ -90,6 +90,6 @@ export async function setBiometricSignIn(enabled: boolean): Promise<boolean> {
   } catch {
     return false;
   }
-  inBackground(call(updateMe, { body: { biometricEnabled: enabled } }));
+  inBackground(call('PATCH /me', { body: { biometricEnabled: enabled } }));
   return true;
 }

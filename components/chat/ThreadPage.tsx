@@ -1,4 +1,4 @@
-import { MESSAGE_LENGTH } from '@heartnote/domain/contracts/messages';
+import { MESSAGE_LENGTH } from '@heartnote/domain/limits';
 import { formatRecent } from '@heartnote/domain/timeText';
 import type { ReactElement } from 'react';
 import { explain, isFinal } from '@/api/errors';

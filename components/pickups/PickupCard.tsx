@@ -52,7 +52,7 @@ export function PickupCard({ hold, onHandOver, onMore }: Props): ReactElement {
       label: `${counted(hold.putBackQty, 'bottle')} back on the shelf`,
       icon: 'checkmark',
       look: 'tinted',
-      onPress: () => step.run('putBack'),
+      onPress: () => step.run('put-back'),
     },
   };
   const next = nextSteps[laneOf(hold)];

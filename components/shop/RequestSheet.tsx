@@ -1,5 +1,5 @@
 import type { Product } from '@heartnote/domain/contracts/catalogue';
-import { REQUEST_NOTE_LENGTH } from '@heartnote/domain/contracts/requests';
+import { REQUEST_NOTE_LENGTH } from '@heartnote/domain/limits';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';

@@ -1,16 +1,14 @@
 import { DAY, HOUR, MINUTE } from '@heartnote/domain/durations';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { call } from '@/api/client';
 import { Callout } from '@/components/ui/Callout';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { inBackground } from '@/services/faults';
 import { beginSession, signOut } from '@/services/session';
 import { useAccount, useUser } from '@/stores/account';
-import { loginWithoutCode, readLastSms } from '../devContracts';
 import { TEST_LOGINS } from '../testLogins';
-import { moveTime } from './devServer';
+import { moveTime, callDev } from './devServer';
 import { type Simulation, useSimulation } from './simulation';
 
 const LOGINS = new Map(
@@ -25,7 +23,7 @@ const JUMPS: Record<string, number> = {
 
 async function logInAs(phone: string): Promise<void> {
   if (useAccount.getState().user) await signOut();
-  await beginSession(await call(loginWithoutCode, { body: { phone } }));
+  await beginSession(await callDev('POST /dev/login', { body: { phone } }));
 }
 
 function Setting<Key extends 'place' | 'locationAnswer' | 'biometrics'>(props: {
@@ -50,7 +48,7 @@ export function DevSheet({ onClose }: { onClose: () => void }): ReactElement {
   useEffect(
     () =>
       inBackground(
-        call(readLastSms, { query: {} }).then(
+        callDev('GET /dev/sms', { query: {} }).then(
           ({ code, phone }) => code && setLastSms(`${code}, sent to ${phone}`),
         ),
       ),

@@ -1,12 +1,13 @@
+import type { ByAddress, InputOf, OutputOf } from '@heartnote/domain/contracts/endpoint';
 import { after, type Clock, elapsed, SECOND } from '@heartnote/domain/durations';
 import { onlineManager } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { call } from '@/api/client';
+import { exchange } from '@/api/http';
 import { device } from '@/services/device/ports';
 import { inBackground } from '@/services/faults';
 import { useAccount } from '@/stores/account';
-import { listPushes, moveClock } from '../devContracts';
+import type * as devContracts from '../devContracts';
 import { useSimulation } from './simulation';
 
 declare global {
@@ -20,11 +21,20 @@ export function devApiUrl(): string {
   return globalThis.HEARTNOTE_API_URL ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 }
 
+type DevApi = ByAddress<typeof devContracts>;
+
+export async function callDev<A extends keyof DevApi>(
+  address: A,
+  input: InputOf<DevApi[A]>,
+): Promise<OutputOf<DevApi[A]>> {
+  return (await exchange<OutputOf<DevApi[A]>>(address, input)).data;
+}
+
 export const movedClock: Clock = { now: () => after(new Date(), useSimulation.getState().aheadMs) };
 
 /** Moves the server's clock on, and this device's with it. */
 export async function moveTime(advanceMs: number): Promise<void> {
-  const { now } = await call(moveClock, { body: { advanceMs, sweep: advanceMs > 0 } });
+  const { now } = await callDev('POST /dev/clock', { body: { advanceMs, sweep: advanceMs > 0 } });
   const aheadMs = elapsed(new Date(), now);
   // A smaller difference is only the time that the answer took.
   if (Math.abs(aheadMs - useSimulation.getState().aheadMs) > 10 * SECOND) useSimulation.setState({ aheadMs });
@@ -35,7 +45,7 @@ const pushesSeen = new Map<string, number>();
 async function relayPushes(): Promise<void> {
   const userId = useAccount.getState().user?.id;
   if (!userId) return pushesSeen.clear();
-  const { items } = await call(listPushes, { query: { userId } });
+  const { items } = await callDev('GET /dev/pushes', { query: { userId } });
   const unseen = items.slice(pushesSeen.get(userId) ?? items.length);
   pushesSeen.set(userId, items.length);
   for (const { title, body } of unseen) await device().notifications.show(title, body);

@@ -3,9 +3,6 @@ import { ASSISTANT } from '../assistant/limits';
 import { endpoint } from './endpoint';
 import { byId, clientId, cursor, done, id, instant, pageOf, text } from './fields';
 
-/** Carries a guest's UUID. Sent with a sign-in or a token, it moves that guest's thread to the account. */
-export const DEVICE_HEADER = 'x-device-id';
-
 export const chatMessage = z.object({
   id,
   role: z.enum(['user', 'assistant']),

@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { IMPORT_LIMITS } from '../limits';
 import { PRODUCT_FIELDS } from '../productFields';
 import { endpoint } from './endpoint';
-
-export const IMPORT_LIMITS = { rows: 20_000, megabytes: 20 } as const;
 
 const field = z.enum(PRODUCT_FIELDS);
 
@@ -50,7 +49,7 @@ export const importCatalogue = endpoint({
   access: 'manager',
   summary: 'Import a CSV file; `dryRun` previews, and `count` lets its quantities replace the stock',
   query: z.object({ dryRun: flag, count: flag, columns: columnAssignment.optional() }),
-  file: { mediaType: 'text/csv', maxBytes: IMPORT_LIMITS.megabytes * 1024 * 1024 },
+  file: { mediaType: 'text/csv', maxBytes: IMPORT_LIMITS.bytes },
   output: importReport,
   refusals: ['too_large'],
 });

@@ -40,8 +40,16 @@ export type ParsedInputOf<E extends Endpoint> = { [P in Part & keyof E]: z.outpu
 export type OutputOf<E extends Endpoint> = z.output<E['output']>;
 export type BodyOf<E extends Endpoint> = z.input<E['body']>;
 
-export function pathOf({ path }: Endpoint, params: unknown): string {
+/** The endpoints among a module's exports, by addresses such as `GET /products/:id`. */
+export type ByAddress<Exports> = {
+  [E in Extract<Exports[keyof Exports], Endpoint> as `${E['method']} ${E['path']}`]: E;
+};
+
+export function pathOf(path: string, params: unknown): string {
   return path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(String((params as Record<string, unknown>)[name])),
   );
 }
+
+/** Carries a guest's UUID. Sent with a sign-in or a token, it moves that guest's thread to the account. */
+export const DEVICE_HEADER = 'x-device-id';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { MESSAGE_LENGTH } from '../limits';
 import { endpoint } from './endpoint';
 import { byId, clientId, cursor, done, id, instant, listOf, pageOf, text } from './fields';
-
-export const MESSAGE_LENGTH = 2000;
 
 export const staffMessage = z.object({
   id,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { REQUEST_NOTE_LENGTH } from '../limits';
 import { perfumeLabel } from './catalogue';
 import { endpoint } from './endpoint';
 import { byId, clientId, cursor, id, instant, listOf, optionalText, pageOf } from './fields';
-
-export const REQUEST_NOTE_LENGTH = 500;
 
 export const stockRequest = z.object({
   id,

@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import { LIVE_CLOSE } from '@heartnote/domain/contracts/live';
+import { LIVE_CLOSE } from '@heartnote/domain/live';
 import type { Broadcast } from './rooms';
 
 /** This server's sockets, by room. */

@@ -1,4 +1,4 @@
-import type { LiveEvent } from '@heartnote/domain/contracts/live';
+import type { LiveEvent } from '@heartnote/domain/live';
 
 /** The audiences that a socket can belong to. */
 export const room = {

@@ -1,6 +1,7 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { HEARTBEAT_INTERVAL, LIVE_CLOSE, LIVE_PATH, liveHello } from '@heartnote/domain/contracts/live';
+import { liveHello } from '@heartnote/domain/contracts/live';
 import { SECOND } from '@heartnote/domain/durations';
+import { HEARTBEAT_INTERVAL, LIVE_CLOSE, LIVE_PATH } from '@heartnote/domain/live';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { isDatabaseAway } from '../db/errors';

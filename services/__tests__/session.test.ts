@@ -1,5 +1,5 @@
 const user = { id: 'lena', name: 'Lena', role: 'shopper', storeId: null };
-const getMe = { method: 'GET', path: '/me', access: 'signedIn' };
+
 const unauthorized = { httpStatus: 401, code: 'unauthorized', message: 'Sign in' };
 
 async function openApp() {
@@ -26,7 +26,7 @@ test('the refresh token is only in the keychain, and the app opens offline with 
   expect([...phone.storage.values()].join()).not.toMatch(/secret|"old"/);
 
   const app = await openApp();
-  await expect(app.call(getMe, {})).rejects.toThrow('could not reach');
+  await expect(app.call('GET /me', {})).rejects.toThrow('could not reach');
   expect(app.account()).toMatchObject({ user, phase: 'open', refreshToken: 'secret' });
 });
 
@@ -34,12 +34,12 @@ test('calls that meet an expired token share one refresh, and each retries once'
   const app = await signIn();
   phone.answers['POST /auth/refresh'] = () => ({ accessToken: 'new' });
   phone.answers['GET /me'] = ({ authorization }) => (authorization === 'Bearer new' ? user : unauthorized);
-  expect(await Promise.all([1, 2, 3].map(() => app.call(getMe, {})))).toEqual([user, user, user]);
+  expect(await Promise.all([1, 2, 3].map(() => app.call('GET /me', {})))).toEqual([user, user, user]);
   expect(phone.sent.filter(({ call }) => call.includes('refresh'))).toHaveLength(1);
 
   phone.sent = [];
   phone.answers['GET /me'] = () => unauthorized;
-  await expect(app.call(getMe, {})).rejects.toThrow('Sign in');
+  await expect(app.call('GET /me', {})).rejects.toThrow('Sign in');
   expect(phone.sent).toHaveLength(3);
 });
 
@@ -51,7 +51,7 @@ test.each([
   await signIn();
   const app = await openApp();
   phone.answers['POST /auth/refresh'] = () => answer;
-  await expect(app.call(getMe, {})).rejects.toThrow();
+  await expect(app.call('GET /me', {})).rejects.toThrow();
   expect(app.account().user).toEqual(remaining);
 });
 
@@ -65,7 +65,7 @@ describe('biometric sign-in', () => {
       'POST /auth/refresh': () => ({ accessToken: 'new' }),
       'GET /me': () => user,
     });
-    expect([await app.call(getMe, {}), phone.prompts]).toEqual([user, 1]);
+    expect([await app.call('GET /me', {}), phone.prompts]).toEqual([user, 1]);
   });
 
   test('a cancelled prompt keeps the token for another try', async () => {

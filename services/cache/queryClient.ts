@@ -1,5 +1,5 @@
-import type { Topic } from '@heartnote/domain/contracts/live';
 import { MINUTE } from '@heartnote/domain/durations';
+import type { Topic } from '@heartnote/domain/live';
 import { type Query, QueryClient } from '@tanstack/react-query';
 import { isFinal } from '@/api/errors';
 

@@ -1,4 +1,4 @@
-import { listStock, type StockLevel } from '@heartnote/domain/contracts/catalogue';
+import type { StockLevel } from '@heartnote/domain/contracts/catalogue';
 import { call } from '@/api/client';
 import { queryClient } from './queryClient';
 
@@ -24,7 +24,7 @@ export async function fetchLevels(storeId: string): Promise<Levels> {
   const heard: StockLevel[] = [];
   reads.add(heard);
   try {
-    const { items } = await call(listStock, { query: { storeId } });
+    const { items } = await call('GET /stock', { query: { storeId } });
     return withNewer({}, items.concat(heard));
   } finally {
     reads.delete(heard);

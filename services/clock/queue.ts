@@ -1,7 +1,6 @@
-import { issueClockToken } from '@heartnote/domain/contracts/auth';
 import type { RefusalBody } from '@heartnote/domain/contracts/refusals';
 import type { Store } from '@heartnote/domain/contracts/stores';
-import { getClock, recordClockEvent, type TimeEntry } from '@heartnote/domain/contracts/timeEntries';
+import type { TimeEntry } from '@heartnote/domain/contracts/timeEntries';
 import { SECOND } from '@heartnote/domain/durations';
 import { call } from '@/api/client';
 import { isFinal, refusalOf } from '@/api/errors';
@@ -19,7 +18,7 @@ const inTurn = inTurns();
 async function post({ event }: QueuedEvent, queued: boolean): Promise<TimeEntry> {
   const clockToken = useAccount.getState().refreshToken ? null : await device().keychain.read('clockToken');
   const headers = clockToken ? { authorization: `Clock ${clockToken}` } : {};
-  return call(recordClockEvent, { body: { ...event, queued } }, { headers, timeout: SEND_TIMEOUT });
+  return call('POST /time-entries', { body: { ...event, queued } }, { headers, timeout: SEND_TIMEOUT });
 }
 
 export function takeOffQueue(id: string, entry?: TimeEntry): Promise<void> {
@@ -81,12 +80,12 @@ export function refreshDuty(staffId: string, store: Store): Promise<void> {
       const { user } = useAccount.getState();
       return user?.id === staffId && user.storeId === store.id;
     };
-    const { entries, shifts } = await call(getClock, {});
+    const { entries, shifts } = await call('GET /clock', {});
     if (isStillOnDuty()) await changeClockBook(() => ({ duty: { staffId, store, entries, shifts } }));
 
     // Fetched ahead of need, since the first clock-in may be offline.
     if (!isStillOnDuty() || (await device().keychain.read('clockToken'))) return;
-    const { clockToken } = await call(issueClockToken, {});
+    const { clockToken } = await call('POST /auth/clock-token', {});
     if (isStillOnDuty()) await device().keychain.write('clockToken', clockToken);
   });
 }

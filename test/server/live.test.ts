@@ -1,4 +1,4 @@
-import { LIVE_CLOSE } from '@heartnote/domain/contracts/live';
+import { LIVE_CLOSE } from '@heartnote/domain/live';
 import { availabilityOf } from '@heartnote/domain/stock';
 import { eventually, openLive, outcome } from '../support/client';
 import { shopForEachTest } from '../support/eachTest';

@@ -1,4 +1,4 @@
-import { LIVE_CLOSE } from '@heartnote/domain/contracts/live';
+import { LIVE_CLOSE } from '@heartnote/domain/live';
 import { outcome, tally } from '../support/client';
 import { shopForEachTest } from '../support/eachTest';
 

@@ -1,4 +1,5 @@
-import { type ChatMessage, DEVICE_HEADER } from '@heartnote/domain/contracts/assistant';
+import type { ChatMessage } from '@heartnote/domain/contracts/assistant';
+import { DEVICE_HEADER } from '@heartnote/domain/contracts/endpoint';
 import { id } from '@heartnote/domain/contracts/fields';
 import { after, DAY } from '@heartnote/domain/durations';
 import type { FastifyRequest } from 'fastify';

@@ -1,8 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { IMPORT_LIMITS, importCatalogue } from '@heartnote/domain/contracts/catalogueFiles';
-import { counted } from '@heartnote/domain/text';
+import { IMPORT_LIMITS, type ImportLimit, explainImportLimit } from '@heartnote/domain/limits';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { invalid, Refusal } from '../../http/refusal';
@@ -21,7 +20,7 @@ export interface Sheet {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 30;
-const MOST_COLUMNS = 500;
+
 const CHUNK_BYTES = 64 * 1024;
 
 const LENIENT: Options = {
@@ -37,7 +36,7 @@ function findHeader(file: Buffer): { delimiter: string; number: number; cells: s
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const options = { ...LENIENT, delimiter, to: ROWS_SEARCHED_FOR_HEADER, skip_records_with_error: true };
     return parseAtOnce(file.subarray(0, CHUNK_BYTES), options).map((cells, index) => {
-      const named = fieldsOf(cells.slice(0, MOST_COLUMNS)).filter(Boolean).length;
+      const named = fieldsOf(cells.slice(0, IMPORT_LIMITS.columns)).filter(Boolean).length;
       const width = cells.filter(Boolean).length;
       return { delimiter, number: index + 1, cells, named: named > 1 ? named : 0, width };
     });
@@ -55,8 +54,8 @@ async function* piecesOf(file: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
-function tooLarge(limit: string): Refusal {
-  return new Refusal('too_large', `A file can have at most ${limit}. Split it and import each part`);
+function tooLarge(limit: ImportLimit): Refusal {
+  return new Refusal('too_large', explainImportLimit(limit));
 }
 
 function unclosedQuote(row: number): Refusal {
@@ -79,7 +78,7 @@ async function readRows(file: Buffer, delimiter: string, headerNumber: number): 
       if (cells.some(Boolean)) rows.push({ number, cells });
       // Empty rows do not count towards the limit, but there must be an end to them too.
       if (rows.length > IMPORT_LIMITS.rows || number > 5 * IMPORT_LIMITS.rows) {
-        throw tooLarge(counted(IMPORT_LIMITS.rows, 'row'));
+        throw tooLarge('rows');
       }
     }
   } catch (error) {
@@ -90,7 +89,7 @@ async function readRows(file: Buffer, delimiter: string, headerNumber: number): 
 }
 
 export async function readSheet(file: Buffer): Promise<Sheet> {
-  if (file.length > importCatalogue.file.maxBytes) throw tooLarge(`${IMPORT_LIMITS.megabytes} MB`);
+  if (file.length > IMPORT_LIMITS.bytes) throw tooLarge('bytes');
   if (!isUtf8(file)) {
     throw invalid('file', 'This file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8"');
   }
@@ -99,7 +98,7 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
   if (!header) {
     throw invalid('file', 'This file is empty. It needs a row of column names, then a row for each product');
   }
-  if (header.cells.length > MOST_COLUMNS) throw tooLarge(counted(MOST_COLUMNS, 'column'));
+  if (header.cells.length > IMPORT_LIMITS.columns) throw tooLarge('columns');
   return {
     headers: header.cells.map((cell) => cell.trim()),
     rows: await readRows(file, header.delimiter, header.number),
