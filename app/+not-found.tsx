@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NothingHere } from '@/components/layout/Loaded';
+import { NothingHere } from '@/components/layout/NothingHere';
 import { Page } from '@/components/layout/Page';
 
 export default function MissingScreen(): ReactElement {

@@ -3,17 +3,19 @@ import { formatRecent } from '@heartnote/domain/timeText';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
 import { Card } from '@/components/ui/Card';
 import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { Prompt } from '@/components/ui/Prompt';
 import { Column, Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useDevice';
-import { openNotice, screenOf, useMarkNoticesRead, useNotices } from '@/hooks/useNotices';
+import { useMarkNoticesRead, useNotices } from '@/hooks/useNotices';
 import { useStore } from '@/hooks/useStores';
+import { openNotice, screenOf } from '@/services/noticeScreens';
 import { dotted } from '@/utils/format';
+import { idOf } from '@/utils/lists';
 
 const ICONS: Record<NoticeSubject, IconName> = {
   reservation: 'bag-check-outline',

@@ -66,3 +66,12 @@ export const typeScale = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** With no line height, which would push a single line off centre on iOS. */
+export const inputText = {
+  fontSize: typeScale.body.fontSize,
+  fontFamily: fonts.regular,
+  color: colors.ink,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+} as const;

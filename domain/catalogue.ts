@@ -1,6 +1,8 @@
+import { readBarcode } from './barcodes';
 import type { Perfume } from './contracts/catalogue';
+import { oncePerName, oncePer } from './memo';
 import { SearchIndex } from './search';
-import { fold } from './text';
+import { fold, latinDigits } from './text';
 
 export type Scent = Pick<Perfume, 'family' | 'notesTop' | 'notesHeart' | 'notesBase'>;
 
@@ -22,24 +24,8 @@ export function notesOf({ notesTop, notesHeart, notesBase }: Scent): string[] {
   return notesTop.concat(notesHeart, notesBase);
 }
 
-/** Works out something about a catalogue or product once, for as long as that object lives. */
-export function oncePer<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const values = new WeakMap<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? compute(key);
-    values.set(key, value);
-    return value;
-  };
-}
-
-const foldedNames = new Map<string, string>();
-
-/** Folds a note or family. There are few of them, and each appears in many products. */
-function keyOf(name: string): string {
-  const key = foldedNames.get(name) ?? fold(name);
-  foldedNames.set(name, key);
-  return key;
-}
+/** Folds a note or family, each of which appears in many products. */
+const keyOf = oncePerName(fold);
 
 export const searchIndexOf = oncePer(
   (perfumes: readonly Perfume[]) =>
@@ -79,6 +65,15 @@ export function browse(
   if (filter.sort === 'name') return found;
   const direction = filter.sort === 'cheapest' ? 1 : -1;
   return found.sort((a, b) => direction * (Number(a.price) - Number(b.price)));
+}
+
+/** What staff type in Stock: words, a whole barcode in any of its forms, or a run of one's digits. */
+export function findInStockroom(perfumes: readonly Perfume[], query: string): readonly Perfume[] {
+  const digits = latinDigits(query).replace(/[\s-]/g, '');
+  if (!/^\d{5,}$/.test(digits)) return query.trim() ? searchIndexOf(perfumes).search(query) : perfumes;
+  const reading = readBarcode(digits);
+  const forms = [digits, ...('codes' in reading ? reading.codes : [])];
+  return perfumes.filter(({ barcode }) => forms.some((form) => barcode?.includes(form)));
 }
 
 /** The closest first. A shared family counts as two shared notes. */

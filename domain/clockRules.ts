@@ -12,7 +12,7 @@ import { after, elapsed, type Moment } from './durations';
 import { dayOf } from './storeTime';
 import { formatTime } from './timeText';
 
-export const NOT_AT_STORE = 'You are not at the store';
+const NOT_AT_STORE = 'You are not at the store';
 
 export interface ClockObjection {
   code: 'not_at_store' | 'too_early' | 'wrong_state';

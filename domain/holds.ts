@@ -12,7 +12,7 @@ export const HOLD = {
 export const HOLD_STATUSES = ['pending', 'ready', 'collected', 'cancelled', 'expired'] as const;
 export type HoldStatus = (typeof HOLD_STATUSES)[number];
 
-export const ACTIVE_STATUSES: readonly HoldStatus[] = ['pending', 'ready'];
+const ACTIVE_STATUSES: readonly HoldStatus[] = ['pending', 'ready'];
 
 export type HoldStep = 'markReady' | 'collect' | 'cancelByShopper' | 'cancelByStore' | 'expire';
 

@@ -8,7 +8,7 @@ export const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d{1,2}$/i;
 const AMBIGUOUS = /^([1-9]\d{0,2})[.,](\d{3})$/;
 
 /** Reads 1250, 1,250.00, 1.250,00 and 1 250,00 alike. "1,250" could be either of two numbers, so it is refused. */
-export function readNumber(typed: string): NumberReading {
+function readNumber(typed: string): NumberReading {
   const compact = latinDigits(typed.normalize('NFKC'))
     .replace(/[\s'’\u066c]/g, '')
     .replace('\u066b', '.');

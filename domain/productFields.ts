@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readBarcode } from './barcodes';
-import { line, optionalLine, optionalText, typedNumber } from './contracts/fields';
+import { line, optionalLine, optionalText, typedNumber, unreadable } from './contracts/fields';
 import { readCount, readPrice, readSize } from './numbers';
 import { MAX_ON_HAND } from './stock';
 
@@ -18,9 +18,7 @@ const barcode = z
   .transform((typed, context) => {
     if (typed.trim() === '') return null;
     const reading = readBarcode(typed);
-    if ('codes' in reading) return reading.codes[0];
-    context.addIssue({ code: 'custom', message: reading.problem });
-    return z.NEVER;
+    return 'codes' in reading ? reading.codes[0] : unreadable(reading, context);
   });
 
 const price = typedNumber(readPrice, 'Enter a price')

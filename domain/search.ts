@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { oncePerName } from './memo';
 import { wordsOf } from './text';
 
 const SHORTEST_WORD_WITH_A_SLIP = 4;
@@ -21,12 +22,10 @@ export class SearchIndex<Item> {
     textsOf: (item: Item) => string[],
   ) {
     // Notes and houses repeat thousands of times, so each text is split once.
-    const listsOf = new Map<string, number[][]>();
+    const listsOf = oncePerName((text) => wordsOf(text).map((word) => this.listFor(word)));
     items.forEach((item, position) => {
       for (const text of textsOf(item)) {
-        let lists = listsOf.get(text);
-        if (!lists) listsOf.set(text, (lists = wordsOf(text).map((word) => this.listFor(word))));
-        for (const list of lists) list.push(position);
+        for (const list of listsOf(text)) list.push(position);
       }
     });
   }

@@ -1,6 +1,6 @@
 import type { Role } from './contracts/account';
 
-export const LOW_STOCK_LIMIT = 3;
+const LOW_STOCK_LIMIT = 3;
 export const MAX_ON_HAND = 1_000_000;
 
 export type Availability = 'in_stock' | 'low' | 'out';

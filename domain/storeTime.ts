@@ -1,4 +1,5 @@
 import { after, DAY, type Moment } from './durations';
+import { oncePerName } from './memo';
 import { latinDigits } from './text';
 
 /** A calendar day on the store's wall, as `2027-01-08`. */
@@ -11,11 +12,8 @@ export interface WallClock {
 }
 
 // Building a formatter costs far more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
+const formatterFor = oncePerName(
+  (timeZone) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
@@ -24,10 +22,8 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
-    });
-  formatters.set(timeZone, formatter);
-  return formatter;
-}
+    }),
+);
 
 /** Reads only the digits, because Hermes gets zone names, offsets and hour styles wrong. */
 export function wallClock(moment: Moment, timeZone: string): WallClock {

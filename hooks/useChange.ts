@@ -1,4 +1,5 @@
-import { SECOND, withinTime } from '@heartnote/domain/durations';
+import { SECOND } from '@heartnote/domain/durations';
+import { withinTime } from '@heartnote/domain/withinTime';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { explain } from '@/api/errors';

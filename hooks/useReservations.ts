@@ -1,11 +1,6 @@
-import type { BodyOf, OutputOf } from '@heartnote/domain/contracts/endpoint';
+import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
 import type { Paged } from '@heartnote/domain/contracts/fields';
-import {
-  type cancelReservation,
-  type collectReservation,
-  type listPickups,
-  type Reservation,
-} from '@heartnote/domain/contracts/reservations';
+import type { cancelReservation, Reservation } from '@heartnote/domain/contracts/reservations';
 import type { QueryKey } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { call } from '@/api/client';
@@ -64,34 +59,5 @@ export function useCancelHold(
     ...reaction,
     send: (body) => call('POST /reservations/:id/cancel', { params: { id }, body }),
     refreshes: ['reservation'],
-  });
-}
-
-export function useCollectHold(
-  id: string,
-  reaction: Reaction<Reservation>,
-): Change<BodyOf<typeof collectReservation>> {
-  return useChange({
-    ...reaction,
-    send: (body) => call('POST /reservations/:id/collect', { params: { id }, body }),
-    refreshes: ['reservation'],
-  });
-}
-
-export function useHoldStep(id: string, reaction: Reaction<Reservation>): Change<'ready' | 'put-back'> {
-  return useChange({
-    ...reaction,
-    send: (step) => call(`POST /reservations/:id/${step}`, { params: { id } }),
-    refreshes: ['reservation'],
-  });
-}
-
-/** Without `q`, the queue, which is kept for use offline. */
-export function usePickups(q?: string): Read<OutputOf<typeof listPickups>> {
-  return usePagedRead({
-    key: ['account', 'pickups', q],
-    fetch: (cursor) => call('GET /pickups', { query: { q, cursor } }),
-    refreshOn: ['reservation'],
-    offline: !q,
   });
 }

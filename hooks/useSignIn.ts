@@ -1,11 +1,11 @@
-import { type verifyCode } from '@heartnote/domain/contracts/auth';
+import type { verifyCode } from '@heartnote/domain/contracts/auth';
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
 import { after, SECOND } from '@heartnote/domain/durations';
-import { call, callOpen } from '@/api/client';
+import { callOpen } from '@/api/client';
 import { refusalOf } from '@/api/errors';
 import { fromThisDevice } from '@/api/guest';
 import { device } from '@/services/device/ports';
-import { adoptProfile, beginSession } from '@/services/session';
+import { beginSession } from '@/services/session';
 import { type Change, type Reaction, useChange } from './useChange';
 
 export interface SentCode {
@@ -35,8 +35,4 @@ export function useVerifyCode(reaction: Reaction<void>): Change<BodyOf<typeof ve
     inline: true,
     send: async (body) => beginSession(await callOpen('POST /auth/verify', { body }, fromThisDevice())),
   });
-}
-
-export function useRename(reaction: Reaction<void>): Change<{ name: string }> {
-  return useChange({ ...reaction, send: async (body) => adoptProfile(await call('PATCH /me', { body })) });
 }

@@ -1,9 +1,9 @@
 import { laneOf } from '@heartnote/domain/pickups';
 import { useIsManager, useUser } from '@/stores/account';
 import { useInbox, useThread } from './useMessages';
+import { usePickups } from './usePickups';
 import { useRequestQueue } from './useRequests';
-import { usePickups } from './useReservations';
-import { useSwaps } from './useSchedule';
+import { useSwaps } from './useSwaps';
 import { useFlaggedEntries } from './useTimesheets';
 
 type WaitingWork = Record<'pickups' | 'offers' | 'approvals' | 'reviews' | 'requests' | 'messages', number>;

@@ -1,19 +1,19 @@
-const priceFormats = new Map<string, Intl.NumberFormat>();
+import { oncePerName } from '@heartnote/domain/memo';
 
-/** "$128" or "$89.50" */
-export function formatPrice(price: string, currency: string): string {
-  const digits = price.endsWith('.00') ? 0 : 2;
-  const key = `${currency}${digits}`;
-  const format =
-    priceFormats.get(key) ??
+const priceFormatsOf = oncePerName((currency) => {
+  const withDecimals = (digits: number): Intl.NumberFormat =>
     new Intl.NumberFormat('en', {
       style: 'currency',
       currency,
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
     });
-  priceFormats.set(key, format);
-  return format.format(Number(price));
+  return { whole: withDecimals(0), exact: withDecimals(2) };
+});
+
+/** "$128" or "$89.50" */
+export function formatPrice(price: string, currency: string): string {
+  return priceFormatsOf(currency)[price.endsWith('.00') ? 'whole' : 'exact'].format(Number(price));
 }
 
 /** Joins the parts that are present: "50 ml · Woody". */
@@ -38,8 +38,4 @@ export function initialsOf(name: string): string {
     .map((word) => [...word][0])
     .join('')
     .toUpperCase();
-}
-
-export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }

@@ -21,7 +21,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Caption } from '@/components/ui/Text';
 import { useDuty } from '@/hooks/useClock';
 import { useNow } from '@/hooks/useDevice';
-import { usePickups } from '@/hooks/useReservations';
+import { usePickups } from '@/hooks/usePickups';
 import { useStore } from '@/hooks/useStores';
 import { useUser } from '@/stores/account';
 import { stretchesIn, useClockBook } from '@/stores/clockBook';

@@ -5,7 +5,7 @@ import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { FormPage } from '@/components/layout/FormPage';
 import { Loaded } from '@/components/layout/Loaded';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useDeleteGuideline, useGuidelines, useSaveGuideline } from '@/hooks/useGuidelines';
 

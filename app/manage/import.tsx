@@ -1,8 +1,8 @@
 import { counted } from '@heartnote/domain/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Failure } from '@/components/layout/Loaded';
-import { goBack, Page } from '@/components/layout/Page';
+import { Failure } from '@/components/layout/Failure';
+import { Page } from '@/components/layout/Page';
 import { Scroll } from '@/components/layout/Scroll';
 import { ImportPreview } from '@/components/stock/ImportPreview';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -12,6 +12,7 @@ import { Caption } from '@/components/ui/Text';
 import { colors, radius } from '@/constants/theme';
 import { type CatalogueImport, useCatalogueImport } from '@/hooks/useCatalogueImport';
 import { useExportCatalogue } from '@/hooks/useStockroom';
+import { goBack } from '@/utils/goBack';
 
 function Progress({ share }: { share: number }): ReactElement {
   const percent = Math.round(share * 100);

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded } from '@/components/layout/Loaded';
-import { goBack, Page } from '@/components/layout/Page';
+import { Page } from '@/components/layout/Page';
 import { Scroll } from '@/components/layout/Scroll';
 import { AvailabilityCapsule } from '@/components/perfume/AvailabilityCapsule';
 import { NotesCard } from '@/components/perfume/NotesCard';
@@ -18,6 +18,7 @@ import { space } from '@/constants/theme';
 import { useLastUpdated, usePerfume } from '@/hooks/useShelf';
 import { useStore } from '@/hooks/useStores';
 import { dotted, formatPrice, formatSize } from '@/utils/format';
+import { goBack } from '@/utils/goBack';
 
 function askAbout({ name, house }: { name: string; house: string }): void {
   router.dismissTo({ pathname: '/assistant', params: { ask: `Tell me about ${name} by ${house}` } });

@@ -2,11 +2,11 @@ import { named, type User } from '@heartnote/domain/contracts/account';
 import type { ReactElement } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { Callout } from '@/components/ui/Callout';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { useChange } from '@/hooks/useChange';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useNow } from '@/hooks/useDevice';
-import { useRename } from '@/hooks/useSignIn';
+import { useRename } from '@/hooks/useRename';
 import { deleteAccount, signOut } from '@/services/session';
 import { clockStateIn, useClockBook } from '@/stores/clockBook';
 

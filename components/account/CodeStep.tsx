@@ -3,7 +3,7 @@ import { formatPhone } from '@heartnote/domain/phone';
 import { SIGN_IN } from '@heartnote/domain/signIn';
 import { type ReactElement, useState } from 'react';
 import { isFinal, refusalOf } from '@/api/errors';
-import { Failure } from '@/components/layout/Loaded';
+import { Failure } from '@/components/layout/Failure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Prompt } from '@/components/ui/Prompt';

@@ -1,10 +1,10 @@
 import { named } from '@heartnote/domain/contracts/account';
 import type { ReactElement } from 'react';
 import { explain, refusalOf } from '@/api/errors';
-import { Failure } from '@/components/layout/Loaded';
+import { Failure } from '@/components/layout/Failure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Prompt } from '@/components/ui/Prompt';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useVerifyCode } from '@/hooks/useSignIn';

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { inputText } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Stack';
 import { Caption } from '@/components/ui/Text';
-import { colors, radius, space } from '@/constants/theme';
+import { inputText, colors, radius, space } from '@/constants/theme';
 
 interface Props {
   placeholder: string;

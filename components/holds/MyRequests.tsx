@@ -4,13 +4,14 @@ import { formatDate } from '@heartnote/domain/timeText';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
-import { idOf, LongList } from '@/components/layout/Scroll';
+import { LongList } from '@/components/layout/LongList';
 import { Button } from '@/components/ui/Button';
 import type { Status } from '@/components/ui/Capsule';
 import { Prompt } from '@/components/ui/Prompt';
 import { useEndRequest, useMyRequests } from '@/hooks/useRequests';
 import { useStore } from '@/hooks/useStores';
 import { dotted } from '@/utils/format';
+import { idOf } from '@/utils/lists';
 import { RecordCard } from './RecordCard';
 
 const STANDINGS: Record<StockRequest['status'], { status: Status; note?: string }> = {

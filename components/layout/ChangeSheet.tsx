@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { SheetFrame, SheetPanel, type SheetProps } from '@/components/ui/Sheet';
-import { Failure } from './Loaded';
+import { Failure } from './Failure';
 
 interface Props extends Omit<SheetProps, 'footer' | 'action'> {
   action: ButtonProps;

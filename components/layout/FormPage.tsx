@@ -3,8 +3,9 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { Failure } from './Loaded';
-import { goBack, Page } from './Page';
+import { goBack } from '@/utils/goBack';
+import { Failure } from './Failure';
+import { Page } from './Page';
 import { Scroll } from './Scroll';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { explain, refusalOf } from '@/api/errors';
 import { Bones, type BonesShape } from '@/components/ui/Bones';
-import { Callout } from '@/components/ui/Callout';
 import { Prompt } from '@/components/ui/Prompt';
 import { useIsOnline } from '@/hooks/useDevice';
 import type { Read } from '@/hooks/useRead';
-import { goBack, Page } from './Page';
+import { NothingHere } from './NothingHere';
+import { Page } from './Page';
 
 interface Props<Data> {
   read: Read<Data>;
@@ -56,21 +56,4 @@ function NotLoaded({
     );
   }
   return <Bones shape={bones} />;
-}
-
-export function NothingHere(): ReactElement {
-  return (
-    <Prompt
-      icon="compass-outline"
-      tone="neutral"
-      title="Nothing here"
-      detail="This link is out of date, or it belongs to another account."
-      action={{ label: 'Go back', onPress: goBack }}
-    />
-  );
-}
-
-/** Why a change failed, beside the button that made it. */
-export function Failure({ error }: { error: unknown }): ReactElement | null {
-  return error ? <Callout tone="danger" title={explain(error)} /> : null;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode, use, useDeferredValue } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,15 +5,11 @@ import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { colors, size, space } from '@/constants/theme';
+import { goBack } from '@/utils/goBack';
 import { OfflineStrip } from './OfflineStrip';
 
 /** The tab bar already keeps a page clear of the home bar. */
 export const AboveTabBar = createContext(false);
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface Props {
   /** Text, or something drawn in its place. */

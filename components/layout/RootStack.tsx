@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { BiometricOffer } from '@/components/account/BiometricOffer';
 import { useClockQueueReplay } from '@/hooks/useClock';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useNoticeAlerts } from '@/hooks/useNotices';
+import { useNoticeAlerts } from '@/hooks/useNoticeAlerts';
 import { inBackground } from '@/services/faults';
 import { registerForPush } from '@/services/push';
 import { useAccount, useIsManager, useIsOnTeam } from '@/stores/account';

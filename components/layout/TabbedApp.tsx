@@ -1,10 +1,10 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WaitingCount } from '@/components/ui/Capsule';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { WaitingCount } from '@/components/ui/WaitingCount';
 import { colors, size } from '@/constants/theme';
 import { withStore } from './NeedsStore';
 import { AboveTabBar } from './Page';

@@ -13,7 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { useIsOnline, useNow } from '@/hooks/useDevice';
-import { useHoldStep } from '@/hooks/useReservations';
+import { useHoldStep } from '@/hooks/usePickups';
 import { useStore } from '@/hooks/useStores';
 import { dotted } from '@/utils/format';
 

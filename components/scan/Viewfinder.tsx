@@ -4,11 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '@/components/layout/Page';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
+import { goBack } from '@/utils/goBack';
 
 interface Props {
   instruction: string;

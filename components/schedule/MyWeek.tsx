@@ -9,14 +9,15 @@ import { Capsule } from '@/components/ui/Capsule';
 import { Icon } from '@/components/ui/Icon';
 import { Caption } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useDevice';
-import { useSwaps } from '@/hooks/useSchedule';
 import { useStore } from '@/hooks/useStores';
+import { useSwaps } from '@/hooks/useSwaps';
 import type { Week } from '@/hooks/useWeek';
 import { useUser } from '@/stores/account';
 import { dotted } from '@/utils/format';
 import { OfferSwapSheet } from './OfferSwapSheet';
+import { ShiftCard } from './ShiftCard';
 import { SWAP_STATUS, SwapCard } from './SwapCard';
-import { ShiftCard, WeekDays } from './WeekDays';
+import { WeekDays } from './WeekDays';
 
 function describe(shift: Shift, all: Shift[]): string {
   const alongside = all.filter(

@@ -5,12 +5,13 @@ import { formatDay, formatDayAndRange, formatTimeRange } from '@heartnote/domain
 import { type ReactElement, useState } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { Loaded } from '@/components/layout/Loaded';
-import { idOf } from '@/components/layout/Scroll';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Caption } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useDevice';
-import { useOfferSwap, useShifts } from '@/hooks/useSchedule';
+import { useShifts } from '@/hooks/useShifts';
 import { useStore } from '@/hooks/useStores';
+import { useOfferSwap } from '@/hooks/useSwaps';
+import { idOf } from '@/utils/lists';
 
 /** Offers a shift for a colleague's in the same week, or the week before or after. */
 export function OfferSwapSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {

@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Row } from '@/components/ui/Stack';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useDeleteShift, useSaveShift } from '@/hooks/useSchedule';
+import { useDeleteShift, useSaveShift } from '@/hooks/useShifts';
 import { useStore } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 

@@ -12,8 +12,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { colors, radius } from '@/constants/theme';
-import { useSwapStep } from '@/hooks/useSchedule';
 import { useStore } from '@/hooks/useStores';
+import { useSwapStep } from '@/hooks/useSwaps';
 import { useUser } from '@/stores/account';
 
 export const SWAP_STATUS: Record<SwapStatus, Status> = {

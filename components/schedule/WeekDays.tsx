@@ -3,10 +3,9 @@ import { type Day, dayOf, daysOfWeek } from '@heartnote/domain/storeTime';
 import { formatLongDay, namesOf } from '@heartnote/domain/timeText';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/ui/Card';
-import { Column, Row, WithAside } from '@/components/ui/Stack';
-import { Caption, Text } from '@/components/ui/Text';
-import { colors, radius, space } from '@/constants/theme';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { colors, radius } from '@/constants/theme';
 import { useStore } from '@/hooks/useStores';
 import type { Week } from '@/hooks/useWeek';
 
@@ -48,31 +47,6 @@ export function WeekDays({ week, shifts, children }: Props): ReactElement {
   );
 }
 
-export function ShiftCard({
-  title,
-  detail,
-  onPress,
-  children,
-}: {
-  title: string;
-  detail: string;
-  onPress?: () => void;
-  children?: ReactNode;
-}): ReactElement {
-  return (
-    <Card onPress={onPress} style={styles.shift}>
-      <WithAside least={110} aside={children}>
-        <Text variant="strong" numberOfLines={1}>
-          {title}
-        </Text>
-        <Caption variant="tiny" numberOfLines={1}>
-          {detail}
-        </Caption>
-      </WithAside>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   date: {
     minWidth: 46,
@@ -83,5 +57,4 @@ const styles = StyleSheet.create({
   },
   today: { backgroundColor: colors.green },
   content: { minHeight: 54, justifyContent: 'center' },
-  shift: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -16,7 +16,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { toggled } from '@/utils/format';
+import { toggled } from '@/utils/lists';
 
 const CHIPS_SHOWN = 20;
 const SORT_NAMES: Record<SortOrder, string> = {

@@ -3,7 +3,7 @@ import { mostReservable } from '@heartnote/domain/holds';
 import { totalPrice } from '@heartnote/domain/money';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Failure } from '@/components/layout/Loaded';
+import { Failure } from '@/components/layout/Failure';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { deadlineOf } from '@/components/holds/holdText';
 import { Loaded } from '@/components/layout/Loaded';
-import { idOf, LongList } from '@/components/layout/Scroll';
+import { LongList } from '@/components/layout/LongList';
 import { PerfumeTile } from '@/components/perfume/PerfumeTile';
 import { Banner } from '@/components/ui/Banner';
 import { Prompt } from '@/components/ui/Prompt';
@@ -13,6 +13,7 @@ import { size } from '@/constants/theme';
 import { useMyReservations } from '@/hooks/useReservations';
 import { availableOf, useShelf } from '@/hooks/useShelf';
 import { useStore } from '@/hooks/useStores';
+import { idOf } from '@/utils/lists';
 
 function ReadyBanner({ hold }: { hold: Reservation }): ReactElement {
   const { id, product, storeId } = hold;

@@ -2,7 +2,7 @@ import { similarTo } from '@heartnote/domain/catalogue';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PerfumeTile } from '@/components/perfume/PerfumeTile';
-import { SectionTitle } from '@/components/ui/Details';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { space } from '@/constants/theme';
 import { availableOf, EMPTY_SHELF, useShelf } from '@/hooks/useShelf';
 import { useStore } from '@/hooks/useStores';

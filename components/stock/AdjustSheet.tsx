@@ -8,12 +8,12 @@ import { type ReactElement, useState } from 'react';
 import { explain, refusalOf } from '@/api/errors';
 import { customerOf, HOLD_STATUS } from '@/components/holds/holdText';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
-import { idOf } from '@/components/layout/Scroll';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { MenuGroup, MenuSwitch } from '@/components/ui/Menu';
 import { useAdjustStock } from '@/hooks/useStockroom';
-import { dotted, toggled } from '@/utils/format';
+import { dotted } from '@/utils/format';
+import { idOf, toggled } from '@/utils/lists';
 
 const WORDING: Record<Adjustment, { name: string; field: string }> = {
   delivery: { name: 'Delivery', field: 'Bottles delivered' },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { customerOf, deadlineOf, HOLD_STATUS } from '@/components/holds/holdText';
 import { Capsule } from '@/components/ui/Capsule';
 import { Card } from '@/components/ui/Card';
-import { SectionTitle } from '@/components/ui/Details';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { useProductHolds } from '@/hooks/useStockroom';

@@ -2,7 +2,7 @@ import type { ImportReport, RowProblem } from '@heartnote/domain/contracts/catal
 import { describeChange } from '@heartnote/domain/importText';
 import { counted } from '@heartnote/domain/text';
 import { type ReactElement, useState } from 'react';
-import { LongList } from '@/components/layout/Scroll';
+import { LongList } from '@/components/layout/LongList';
 import { Callout } from '@/components/ui/Callout';
 import { CountTabs } from '@/components/ui/CountTile';
 import { MenuGroup, MenuLink, MenuSwitch } from '@/components/ui/Menu';

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { FormPage } from '@/components/layout/FormPage';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Row } from '@/components/ui/Stack';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useArchiveProduct, useSaveProduct } from '@/hooks/useStockroom';

@@ -7,7 +7,7 @@ import { ROLE_NAMES } from '@/components/account/PersonCard';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { usePutOnTeam, useRemoveFromTeam } from '@/hooks/useTeam';
 

@@ -6,7 +6,7 @@ import { formatDay } from '@heartnote/domain/timeText';
 import { type ReactElement, useState } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
 import { ChipGroup } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Segments } from '@/components/ui/Segments';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useNow } from '@/hooks/useDevice';

@@ -20,18 +20,6 @@ export function Capsule({ label, tone }: Status): ReactElement {
   );
 }
 
-/** How many things are waiting. Shows nothing for none. */
-export function WaitingCount({ count }: { count: number | undefined }): ReactElement | null {
-  if (!count) return null;
-  return (
-    <View style={styles.count}>
-      <Text variant="label" weight="bold" color="white" tabular numberOfLines={1}>
-        {count > 99 ? '99+' : count}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   capsule: {
     flexDirection: 'row',
@@ -42,12 +30,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   dot: { width: 6, height: 6, borderRadius: radius.full },
-  count: {
-    minWidth: 18,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    alignItems: 'center',
-    borderRadius: radius.full,
-    backgroundColor: colors.danger,
-  },
 });

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, type Tone, tones } from '@/constants/theme';
-import { Row } from './Stack';
+import { type TabChoice, TabRow } from './TabRow';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
-  count: number | string;
+  count: number;
   label: string;
   tone?: Tone;
   outlined?: boolean;
@@ -30,39 +29,23 @@ export function CountTile({ count, label, tone, outlined }: Props): ReactElement
   );
 }
 
-interface TabsProps<Key extends string> {
-  labels: Record<Key, string>;
-  countOf: (key: Key) => number | string;
-  chosen: Key;
-  onChoose: (key: Key) => void;
+interface TabsProps<Key extends string> extends TabChoice<Key> {
+  countOf: (key: Key) => number;
 }
 
 /** Tiles that each choose a part of the list under them. */
-export function CountTabs<Key extends string>({
-  labels,
-  countOf,
-  chosen,
-  onChoose,
-}: TabsProps<Key>): ReactElement {
+export function CountTabs<Key extends string>({ countOf, ...choice }: TabsProps<Key>): ReactElement {
   return (
-    <Row role="tablist" align="stretch">
-      {(Object.keys(labels) as Key[]).map((key) => (
-        <Touchable
-          key={key}
-          role="tab"
-          aria-selected={key === chosen}
-          onPress={() => onChoose(key)}
-          style={styles.tab}
-        >
-          <CountTile
-            count={countOf(key)}
-            label={labels[key]}
-            tone={key === chosen ? 'good' : undefined}
-            outlined={key === chosen}
-          />
-        </Touchable>
-      ))}
-    </Row>
+    <TabRow {...choice} style={styles.tabs} tabStyle={() => styles.tab}>
+      {(key, isChosen) => (
+        <CountTile
+          count={countOf(key)}
+          label={choice.labels[key]}
+          tone={isChosen ? 'good' : undefined}
+          outlined={isChosen}
+        />
+      )}
+    </TabRow>
   );
 }
 
@@ -77,5 +60,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.quiet,
   },
   outlined: { borderColor: colors.green },
+  tabs: { flexDirection: 'row', gap: space.sm },
   tab: { flex: 1, flexDirection: 'row' },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '@/constants/theme';
 import { Card } from './Card';
 import { Row } from './Stack';
 import { Caption, Text } from './Text';
@@ -23,18 +22,6 @@ export function Details({ rows }: { rows: Record<string, string | null | undefin
   );
 }
 
-export function SectionTitle({ title, aside }: { title: string; aside?: string }): ReactElement {
-  return (
-    <Row spread style={styles.section}>
-      <Text variant="heading" role="heading">
-        {title}
-      </Text>
-      {aside ? <Caption>{aside}</Caption> : null}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   value: { textAlign: 'right' },
-  section: { paddingTop: space.xs },
 });

@@ -1,11 +1,10 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, radius, size, space, typeScale } from '@/constants/theme';
+import { colors, radius, size, space, inputText } from '@/constants/theme';
 import { Column } from './Stack';
 import { Caption, Text } from './Text';
 
-interface Props extends TextInputProps {
+export interface FieldProps extends TextInputProps {
   label: string;
   hint?: string;
   problem?: string;
@@ -13,7 +12,7 @@ interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, problem, grow, onBlur, ...input }: Props): ReactElement {
+export function Field({ label, hint, problem, grow, onBlur, ...input }: FieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   return (
     <Column gap="xs" grow={grow}>
@@ -47,41 +46,6 @@ export function Field({ label, hint, problem, grow, onBlur, ...input }: Props): 
     </Column>
   );
 }
-
-interface FormFieldProps<Values extends FieldValues, Output> extends Props {
-  control: Control<Values, unknown, Output>;
-  name: Path<Values>;
-}
-
-export function FormField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormFieldProps<Values, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <Field
-      {...props}
-      ref={ref}
-      value={String(value ?? '')}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      problem={fieldState.error?.message}
-    />
-  );
-}
-
-/** With no line height, which would push a single line off centre on iOS. */
-export const inputText = {
-  fontSize: typeScale.body.fontSize,
-  fontFamily: fonts.regular,
-  color: colors.ink,
-  outlineWidth: 0,
-  outlineStyle: 'solid',
-} as const;
 
 const styles = StyleSheet.create({
   input: {

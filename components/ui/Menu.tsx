@@ -1,12 +1,12 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
-import { WaitingCount } from './Capsule';
 import { Card, Divider } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
+import { WaitingCount } from './WaitingCount';
 
 export function MenuGroup({ caption, children }: { caption?: string; children: ReactNode }): ReactElement {
   return (

@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radius, space } from '@/constants/theme';
-import { inputText } from './Field';
+import { colors, radius, space, inputText } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';

@@ -1,32 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cardShadow, colors, radius, space } from '@/constants/theme';
+import { type TabChoice, TabRow } from './TabRow';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-interface Props<Key extends string> {
-  labels: Record<Key, string>;
-  chosen: Key;
-  onChoose: (key: Key) => void;
-}
-
-export function Segments<Key extends string>({ labels, chosen, onChoose }: Props<Key>): ReactElement {
+export function Segments<Key extends string>(choice: TabChoice<Key>): ReactElement {
   return (
-    <View role="tablist" style={styles.track}>
-      {(Object.keys(labels) as Key[]).map((key) => (
-        <Touchable
-          key={key}
-          role="tab"
-          aria-selected={key === chosen}
-          onPress={() => onChoose(key)}
-          style={[styles.segment, key === chosen && styles.chosen]}
-        >
-          <Text variant="small" weight="semibold" color={key === chosen ? 'ink' : 'secondary'} centered>
-            {labels[key]}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+    <TabRow
+      {...choice}
+      style={styles.track}
+      tabStyle={(isChosen) => [styles.segment, isChosen && styles.chosen]}
+    >
+      {(key, isChosen) => (
+        <Text variant="small" weight="semibold" color={isChosen ? 'ink' : 'secondary'} centered>
+          {choice.labels[key]}
+        </Text>
+      )}
+    </TabRow>
   );
 }
 

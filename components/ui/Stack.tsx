@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type FlexAlignType, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { type Space, space } from '@/constants/theme';
+import { stylesFor } from '@/utils/stylesFor';
 
 interface Props extends ViewProps {
   gap?: Space;
-  align?: FlexAlignType;
+  align?: keyof typeof alignments;
   /** Takes the room that is left in its parent. */
   grow?: boolean;
 }
 
 export function Column({ gap, align, grow, style, ...rest }: Props): ReactElement {
   return (
-    <View
-      {...rest}
-      style={[{ gap: gap && space[gap], alignItems: align, flex: grow ? 1 : undefined }, style]}
-    />
+    <View {...rest} style={[gap && rowGaps[gap], align && alignments[align], grow && styles.grow, style]} />
   );
 }
 
@@ -26,15 +24,11 @@ export function Row({
   style,
   ...rest
 }: Props & { wrap?: boolean; spread?: boolean }): ReactElement {
-  const flow = {
-    flexWrap: wrap ? 'wrap' : undefined,
-    justifyContent: spread ? 'space-between' : undefined,
-  } as const;
   return (
     <Column
       {...rest}
       align={align}
-      style={[{ flexDirection: 'row', columnGap: space[gap], ...flow }, style]}
+      style={[styles.row, columnGaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }
@@ -58,7 +52,22 @@ export function WithAside({
   );
 }
 
+const rowGaps = stylesFor(space, (rowGap) => ({ rowGap }));
+const columnGaps = stylesFor(space, (columnGap) => ({ columnGap }));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+
 const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
   line: { flexGrow: 1, flexShrink: 1 },
   aside: { marginLeft: 'auto' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type ColorName, colors, fonts, typeScale } from '@/constants/theme';
+import { stylesFor } from '@/utils/stylesFor';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -29,8 +30,8 @@ export function Text({
       style={[
         styles.base,
         variants[variant],
-        { color: colors[color] },
-        weight && { fontFamily: fonts[weight] },
+        inks[color],
+        weight && weights[weight],
         centered && styles.centered,
         tabular && styles.tabular,
         grow && styles.grow,
@@ -46,6 +47,8 @@ export function Caption(props: Props): ReactElement {
 }
 
 const variants = StyleSheet.create(typeScale);
+const inks = stylesFor(colors, (color) => ({ color }));
+const weights = stylesFor(fonts, (fontFamily) => ({ fontFamily }));
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1, minWidth: 0, textAlign: 'left' },

@@ -18,7 +18,7 @@ export function devDatabaseUrl(): string {
   return databaseNameOf(url) ? url : withDatabase(url, DEV_DATABASE);
 }
 
-export function databaseNameOf(url: string): string {
+function databaseNameOf(url: string): string {
   return decodeURIComponent(DATABASE_IN_URL.exec(url)?.[2] ?? '');
 }
 

@@ -1,4 +1,4 @@
-import { browse, familiesIn, NO_FILTER, similarTo } from '../catalogue';
+import { browse, familiesIn, NO_FILTER, similarTo, findInStockroom } from '../catalogue';
 
 const perfume = (name, house, family, price, ...notesHeart) => ({
   id: name,
@@ -48,3 +48,11 @@ test('filters ignore case, and sorting by price is by value', () => {
 test('similar perfumes share a family or notes', () => {
   expect(similarTo(shelf[2], shelf).map(({ name }) => name)).toEqual(['Cedar Hours', 'Été à Grasse']);
 });
+
+test.each(['042100005264', '0 42100-00526 4', '04252614', '00042100005264', '٠٠٥٢٦٤', 'rise'])(
+  'the stockroom finds a product by %j',
+  (query) => {
+    const labelled = shelf.with(2, { ...shelf[2], barcode: '0042100005264' });
+    expect(findInStockroom(labelled, query)).toEqual([labelled[2]]);
+  },
+);

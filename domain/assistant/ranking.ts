@@ -1,5 +1,6 @@
-import { notesOf, oncePer } from '../catalogue';
+import { notesOf } from '../catalogue';
 import type { Perfume } from '../contracts/catalogue';
+import { oncePer } from '../memo';
 import { phraseOf, type Term } from './vocabulary';
 import type { Wishes } from './wishes';
 

@@ -1,5 +1,6 @@
-import { familiesIn, notesIn, oncePer } from '../catalogue';
+import { familiesIn, notesIn } from '../catalogue';
 import type { Perfume } from '../contracts/catalogue';
+import { oncePer } from '../memo';
 import { isSlipOf } from '../search';
 import { wordsOf } from '../text';
 import { FAMILIES, KNOWN_PERFUMES, LOOK_ALIKES, MOODS, NOTE_SYNONYMS } from './scentWords';

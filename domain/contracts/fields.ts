@@ -53,6 +53,12 @@ export function line(max: number, whenEmpty: string): z.ZodString {
 
 export const personName = line(100, 'Enter a name');
 
+/** Ends a transform with the reason that typed text could not be read. */
+export function unreadable({ problem }: { problem: string }, context: z.RefinementCtx): never {
+  context.addIssue({ code: 'custom', message: problem });
+  return z.NEVER;
+}
+
 /** A JSON number, or the text of one as a person typed it. */
 export function typedNumber(
   read: (typed: string) => NumberReading,
@@ -61,9 +67,7 @@ export function typedNumber(
   return z.union([z.number(), z.string()], whenEmpty).transform((given, context) => {
     if (typeof given === 'number') return given;
     const reading = given.trim() ? read(given.slice(0, 100)) : { problem: whenEmpty };
-    if ('value' in reading) return reading.value;
-    context.addIssue({ code: 'custom', message: reading.problem });
-    return z.NEVER;
+    return 'value' in reading ? reading.value : unreadable(reading, context);
   });
 }
 
@@ -73,10 +77,10 @@ export const phone = z
   .max(64, 'That is too long for a phone number')
   .transform((typed, context) => {
     const reading = readPhone(typed);
-    if ('phone' in reading) return reading.phone;
-    context.addIssue({ code: 'custom', message: reading.problem });
-    return z.NEVER;
+    return 'phone' in reading ? reading.phone : unreadable(reading, context);
   });
+
+export const customer = z.object({ name: z.string(), phone: z.string() });
 
 export const timeOfDay = z.string().transform(readTimeOfDay).pipe(z.string('Enter a time, such as 09:30'));
 
@@ -102,3 +106,6 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
+
+/** Any day of the week meant. */
+export const ofWeek = z.object({ week: day });

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { REQUEST_NOTE_LENGTH } from '../limits';
 import { perfumeLabel } from './catalogue';
 import { endpoint } from './endpoint';
-import { byId, clientId, cursor, id, instant, listOf, optionalText, pageOf } from './fields';
+import { byId, clientId, cursor, id, instant, listOf, optionalText, pageOf, customer } from './fields';
 
 export const stockRequest = z.object({
   id,
   userId: id,
-  customer: z.object({ name: z.string(), phone: z.string() }),
+  customer,
   storeId: id,
   productId: id,
   product: perfumeLabel,

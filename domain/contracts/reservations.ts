@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { CANCEL_REASONS, HOLD, HOLD_STATUSES } from '../holds';
 import { perfumeLabel } from './catalogue';
 import { endpoint } from './endpoint';
-import { byId, clientId, cursor, id, instant, optionalText, pageOf } from './fields';
+import { byId, clientId, cursor, id, instant, optionalText, pageOf, customer } from './fields';
 
 export const reservation = z.object({
   id,
   /** Null, like `customer`, once the account is deleted. */
   userId: id.nullable(),
-  customer: z.object({ name: z.string(), phone: z.string() }).nullable(),
+  customer: customer.nullable(),
   storeId: id,
   productId: id,
   product: perfumeLabel,

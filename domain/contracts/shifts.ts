@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { byId, clientId, day, done, id, instant, listOf, storeMoment } from './fields';
+import { byId, clientId, done, id, instant, listOf, storeMoment, ofWeek } from './fields';
 
 export const shift = z.object({
   id,
@@ -19,9 +19,6 @@ const shiftFields = z.object({
   end: storeMoment,
   published: z.boolean().optional(),
 });
-
-/** Any day of the week meant. */
-const ofWeek = z.object({ week: day });
 
 export const listShifts = endpoint({
   method: 'GET',

@@ -14,6 +14,7 @@ import {
   pageOf,
   storeMoment,
   text,
+  ofWeek,
 } from './fields';
 import { shift } from './shifts';
 
@@ -125,8 +126,6 @@ const timesheet = z.object({
   entries: z.array(timeEntry.extend({ day })),
 });
 export type Timesheet = z.infer<typeof timesheet>;
-
-const ofWeek = z.object({ week: day });
 
 export const listTimesheets = endpoint({
   method: 'GET',

@@ -5,7 +5,7 @@ import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sirv from 'sirv';
 
-export const APP_BUILD = join(__dirname, '../../dev/dist');
+const APP_BUILD = join(__dirname, '../../dev/dist');
 
 export function launchChromium(args = []) {
   const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>

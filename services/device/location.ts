@@ -1,5 +1,6 @@
 import { BOUNDARY } from '@heartnote/domain/boundary';
-import { MINUTE, SECOND, withinTime } from '@heartnote/domain/durations';
+import { MINUTE, SECOND } from '@heartnote/domain/durations';
+import { withinTime } from '@heartnote/domain/withinTime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import { colors } from '@/constants/theme';

@@ -1,4 +1,5 @@
-import { SECOND, withinTime } from '@heartnote/domain/durations';
+import { SECOND } from '@heartnote/domain/durations';
+import { withinTime } from '@heartnote/domain/withinTime';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifier } from './ports';

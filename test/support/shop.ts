@@ -5,7 +5,7 @@ import { buildDevServer } from '../../dev/server/buildDevServer';
 import { apiClient, openLive } from './client';
 import { freshDatabase } from './databases';
 
-export const STORE_POSITION = { lat: 51.5074, lng: -0.1278 };
+const STORE_POSITION = { lat: 51.5074, lng: -0.1278 };
 
 export function metresAway(metres, accuracyM = 15) {
   return { lat: STORE_POSITION.lat + metres / 111_195, lng: STORE_POSITION.lng, accuracyM };

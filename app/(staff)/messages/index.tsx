@@ -4,18 +4,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ThreadPage } from '@/components/chat/ThreadPage';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
-import { WaitingCount } from '@/components/ui/Capsule';
 import { Card } from '@/components/ui/Card';
 import { Initials } from '@/components/ui/Initials';
 import { Prompt } from '@/components/ui/Prompt';
 import { Column, Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
+import { WaitingCount } from '@/components/ui/WaitingCount';
 import { useNow } from '@/hooks/useDevice';
 import { useInbox } from '@/hooks/useMessages';
 import { useStore } from '@/hooks/useStores';
 import { useUser } from '@/stores/account';
+import { idOf } from '@/utils/lists';
 
 function ThreadCard({ thread: { id, name, unread, lastText, lastAt } }: { thread: Thread }): ReactElement {
   const { timezone } = useStore();

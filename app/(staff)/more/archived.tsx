@@ -1,14 +1,15 @@
 import type { Perfume } from '@heartnote/domain/contracts/catalogue';
 import type { ReactElement } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
 import { PerfumeLine } from '@/components/perfume/PerfumeLine';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Prompt } from '@/components/ui/Prompt';
 import { useArchived, useArchiveProduct } from '@/hooks/useStockroom';
 import { dotted, formatSize } from '@/utils/format';
+import { idOf } from '@/utils/lists';
 
 function ArchivedCard({ perfume }: { perfume: Perfume }): ReactElement {
   const archive = useArchiveProduct(perfume.id, {});

@@ -3,8 +3,8 @@ import { laneOf, matchesPickup, type PickupLane, readPickupSearch } from '@heart
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
 import { PickupCard } from '@/components/pickups/PickupCard';
 import { PickupSheet, type PickupTask } from '@/components/pickups/PickupSheet';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,8 @@ import { CountTabs } from '@/components/ui/CountTile';
 import { Prompt } from '@/components/ui/Prompt';
 import { SearchField } from '@/components/ui/SearchField';
 import { Caption } from '@/components/ui/Text';
-import { usePickups } from '@/hooks/useReservations';
+import { usePickups } from '@/hooks/usePickups';
+import { idOf } from '@/utils/lists';
 
 const LANE_NAMES: Record<PickupLane, string> = {
   prepare: 'To prepare',

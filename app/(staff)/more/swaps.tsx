@@ -2,12 +2,13 @@ import type { SwapOffer } from '@heartnote/domain/contracts/swaps';
 import { stepsOpenTo } from '@heartnote/domain/swaps';
 import { type ReactElement, useState } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
 import { SwapCard } from '@/components/schedule/SwapCard';
 import { CountTabs } from '@/components/ui/CountTile';
 import { Prompt } from '@/components/ui/Prompt';
-import { useSwaps } from '@/hooks/useSchedule';
+import { useSwaps } from '@/hooks/useSwaps';
+import { idOf } from '@/utils/lists';
 
 const VIEWS = { accepted: 'To approve', offered: 'With a colleague', settled: 'Settled' };
 type View = keyof typeof VIEWS;

@@ -2,8 +2,8 @@ import type { TimeEntry } from '@heartnote/domain/contracts/timeEntries';
 import { describeFlags, describePunch } from '@heartnote/domain/timeReview';
 import { type ReactElement, useState } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
 import { ReviewSheet } from '@/components/timesheets/ReviewSheet';
 import { Button } from '@/components/ui/Button';
 import { Capsule } from '@/components/ui/Capsule';
@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Caption, Text } from '@/components/ui/Text';
 import { useStore } from '@/hooks/useStores';
 import { useFlaggedEntries } from '@/hooks/useTimesheets';
+import { idOf } from '@/utils/lists';
 
 function FlaggedCard({ entry, onReview }: { entry: TimeEntry; onReview: () => void }): ReactElement {
   const punch = describePunch(entry, useStore().timezone);

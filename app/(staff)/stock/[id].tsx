@@ -15,7 +15,7 @@ import { StockHistory } from '@/components/stock/StockHistory';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { CountTile } from '@/components/ui/CountTile';
-import { SectionTitle } from '@/components/ui/Details';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Segments } from '@/components/ui/Segments';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

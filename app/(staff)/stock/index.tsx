@@ -1,11 +1,11 @@
-import { searchIndexOf } from '@heartnote/domain/catalogue';
+import { findInStockroom } from '@heartnote/domain/catalogue';
 import type { Perfume } from '@heartnote/domain/contracts/catalogue';
 import { availabilityOf } from '@heartnote/domain/stock';
 import { router } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { idOf, LongList } from '@/components/layout/Scroll';
 import { StockRow } from '@/components/stock/StockRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { CountTabs } from '@/components/ui/CountTile';
@@ -14,15 +14,10 @@ import { SearchField } from '@/components/ui/SearchField';
 import { availableOf, useLastUpdated, useShelf } from '@/hooks/useShelf';
 import { useStore } from '@/hooks/useStores';
 import { useIsManager } from '@/stores/account';
+import { idOf } from '@/utils/lists';
 
 const VIEWS = { all: 'All', low: 'Low', out: 'Out' };
 type View = keyof typeof VIEWS;
-
-function find(perfumes: Perfume[], query: string): readonly Perfume[] {
-  const digits = query.replace(/\s/g, '');
-  if (/^\d{5,}$/.test(digits)) return perfumes.filter(({ barcode }) => barcode?.includes(digits));
-  return digits ? searchIndexOf(perfumes).search(query) : perfumes;
-}
 
 function NoProducts(): ReactElement {
   const importFile = { label: 'Import a catalogue', onPress: () => router.push('/manage/import') };
@@ -43,7 +38,7 @@ const StockList = memo(function StockList({ query }: { query: string }): ReactEl
     <Loaded read={read} bones="rows">
       {(shelf) => {
         if (shelf.perfumes.length === 0) return <NoProducts />;
-        const all = find(shelf.perfumes, query);
+        const all = findInStockroom(shelf.perfumes, query);
         const thatAre = (wanted: View): Perfume[] =>
           all.filter((it) => availabilityOf(availableOf(shelf, it)) === wanted);
         const views = { all, low: thatAre('low'), out: thatAre('out') };

@@ -3,8 +3,8 @@ import { ASSISTANT, ASSISTANT_UNAVAILABLE } from '@heartnote/domain/assistant/li
 import type { ChatMessage } from '@heartnote/domain/contracts/assistant';
 import { id as uuid } from '@heartnote/domain/contracts/fields';
 import type { Store } from '@heartnote/domain/contracts/stores';
-import { withinTime } from '@heartnote/domain/durations';
 import { dayOf } from '@heartnote/domain/storeTime';
+import { withinTime } from '@heartnote/domain/withinTime';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { type Allowance, refund, spend } from '../../db/allowances';

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
 import type { SignedIn } from '@heartnote/domain/contracts/auth';
-import { after, DAY, elapsed, HOUR, MINUTE, SECOND, withinTime } from '@heartnote/domain/durations';
+import { after, DAY, elapsed, HOUR, MINUTE, SECOND } from '@heartnote/domain/durations';
 import { SIGN_IN } from '@heartnote/domain/signIn';
 import { counted } from '@heartnote/domain/text';
+import { withinTime } from '@heartnote/domain/withinTime';
 import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../../context';
 import { spend } from '../../db/allowances';

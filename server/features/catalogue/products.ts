@@ -9,9 +9,6 @@ export type ProductRow = Selectable<Tables['products']>;
 
 export const available = sql<number>`products.on_hand - products.reserved`;
 
-export const productLabel = sql<PerfumeLabel>`json_build_object(
-  'name', products.name, 'house', products.house, 'sizeMl', products.size_ml, 'family', products.family)`;
-
 /** Only the store's own team sees the counters behind `available`. */
 export function productFor(viewer: { storeId: string | null } | null, row: ProductRow): Product {
   const { onHand, reserved, ...shown } = row;

@@ -43,6 +43,11 @@ export async function catalogueOf(db: Db, storeId: string): Promise<Snapshot & {
   }
 }
 
+/** Has everyone who is watching the store read its catalogue and stock again. */
+export function announceCatalogue(tx: Tx, storeId: string): void {
+  tx.emit([room.visitors(storeId), room.team(storeId)], { type: 'catalogue' });
+}
+
 /** The version is random rather than a count, so that a restored backup never repeats one. */
 export async function markCatalogueChanged(tx: Tx, storeId: string): Promise<void> {
   await tx.db
@@ -50,5 +55,5 @@ export async function markCatalogueChanged(tx: Tx, storeId: string): Promise<voi
     .set({ catalogueVersion: sql`gen_random_uuid()` })
     .where('id', '=', storeId)
     .execute();
-  tx.emit([room.visitors(storeId), room.team(storeId)], { type: 'catalogue' });
+  announceCatalogue(tx, storeId);
 }

@@ -7,7 +7,7 @@ import type { Workplace } from '../../context';
 import { toCsv } from '../../http/csv';
 import { spanOfDays } from '../stores/calendar';
 import { readStore } from '../stores/readStore';
-import { teamOf } from '../team/membership';
+import { teamOf } from '../team/members';
 import { entriesOf, inOrderFrom, STRETCH_REACH } from './entries';
 
 function hoursOf(

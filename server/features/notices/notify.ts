@@ -2,6 +2,7 @@ import type { NoticeSubject } from '@heartnote/domain/contracts/notices';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/transact';
 import { room } from '../../live/rooms';
+import { managerIdsOf } from '../team/members';
 
 export interface NoticeText {
   title: string;
@@ -44,16 +45,6 @@ export async function notifyManagers(
     tx,
     ids.filter((id) => id !== actorId).map((userId) => ({ ...text, userId })),
   );
-}
-
-export async function managerIdsOf({ db }: Tx, storeId: string): Promise<string[]> {
-  const managers = await db
-    .selectFrom('users')
-    .select('id')
-    .where('storeId', '=', storeId)
-    .where('role', '=', 'manager')
-    .execute();
-  return managers.map(({ id }) => id);
 }
 
 /** For when someone loses a role: those notices quote colleagues' messages and hours. */

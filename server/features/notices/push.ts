@@ -1,4 +1,5 @@
-import { SECOND, withinTime } from '@heartnote/domain/durations';
+import { SECOND } from '@heartnote/domain/durations';
+import { withinTime } from '@heartnote/domain/withinTime';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 

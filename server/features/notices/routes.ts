@@ -1,5 +1,6 @@
 import { listNotices, markNoticesRead, registerPushToken } from '@heartnote/domain/contracts/notices';
-import { SECOND, withinTime } from '@heartnote/domain/durations';
+import { SECOND } from '@heartnote/domain/durations';
+import { withinTime } from '@heartnote/domain/withinTime';
 import { readPage } from '../../db/paging';
 import { Refusal } from '../../http/refusal';
 import { DONE, type Route, route } from '../../http/route';

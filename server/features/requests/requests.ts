@@ -9,8 +9,9 @@ import type { Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { found, Refusal } from '../../http/refusal';
 import { lockCaller } from '../auth/callers';
-import { lockProduct, productLabel } from '../catalogue/products';
+import { lockProduct } from '../catalogue/products';
 import { expireOverdueHolds } from '../reservations/deadlines';
+import { productAndCustomer } from '../reservations/reading';
 import { announceRequests } from './waitingShoppers';
 
 const NOTIFIED_STAY_IN_QUEUE = 14 * DAY;
@@ -18,23 +19,12 @@ const NOTIFIED_STAY_IN_QUEUE = 14 * DAY;
 type Owner = { userId: string } | { storeId: string };
 type Filter = Partial<Pick<StockRequest, 'id' | 'userId' | 'storeId' | 'productId' | 'status'>>;
 
-function requestsWhere(
-  db: Db,
-  filter: Filter,
-): SelectQueryBuilder<Tables, 'stockRequests' | 'products' | 'users', StockRequest> {
+function requestsWhere(db: Db, filter: Filter): SelectQueryBuilder<Tables, 'stockRequests', StockRequest> {
   return db
     .selectFrom('stockRequests')
-    .innerJoin('products', 'products.id', 'productId')
-    .innerJoin('users', 'users.id', 'userId')
-    .selectAll('stockRequests')
-    .select(productLabel.as('product'))
-    .select(
-      sql<StockRequest['customer']>`json_build_object('name', users.name, 'phone', phone)`.as('customer'),
-    )
-    .where((where) => {
-      const { id, storeId, ...rest } = filter;
-      return where.and({ ...rest, 'stockRequests.id': id, 'stockRequests.storeId': storeId });
-    });
+    .selectAll()
+    .select(productAndCustomer)
+    .where((where) => where.and(filter));
 }
 
 export async function askFor(

@@ -1,24 +1,26 @@
+import type { PerfumeLabel } from '@heartnote/domain/contracts/catalogue';
 import type { Paged } from '@heartnote/domain/contracts/fields';
+import type { StockRequest } from '@heartnote/domain/contracts/requests';
 import type { Reservation } from '@heartnote/domain/contracts/reservations';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { readPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
 import type { Caller } from '../auth/callers';
-import { productLabel } from '../catalogue/products';
 
 export type Holds = SelectQueryBuilder<Tables, 'reservations', Reservation>;
 
-/** Subqueries rather than joins, so that a lock takes only the reservation and a page reads only its own rows. */
+/** Subqueries rather than joins, so that a lock takes only the record itself and a page reads only its own rows. */
+export const productAndCustomer = [
+  sql<PerfumeLabel>`(
+    select json_build_object('name', name, 'house', house, 'sizeMl', size_ml, 'family', family)
+    from products where id = product_id)`.as('product'),
+  sql<StockRequest['customer']>`(
+    select json_build_object('name', name, 'phone', phone) from users where id = user_id)`.as('customer'),
+] as const;
+
 export function holds(db: Db): Holds {
-  return db
-    .selectFrom('reservations')
-    .selectAll()
-    .select([
-      sql<Reservation['product']>`(select ${productLabel} from products where id = product_id)`.as('product'),
-      sql<Reservation['customer']>`(
-        select json_build_object('name', name, 'phone', phone) from users where id = user_id)`.as('customer'),
-    ]);
+  return db.selectFrom('reservations').selectAll().select(productAndCustomer);
 }
 
 export function activeHolds(db: Db): Holds {

@@ -5,7 +5,7 @@ import { formatDayAndRange } from '@heartnote/domain/timeText';
 import { found, invalid } from '../../http/refusal';
 import { room } from '../../live/rooms';
 import { inStoreTime } from '../stores/calendar';
-import { teamOf } from '../team/membership';
+import { teamOf } from '../team/members';
 import { cancelOffersFor } from './lapses';
 import { checkNoOverlap, LONGEST_SHIFT, readShift, shiftsOf, type Slot } from './readShifts';
 import { type Roster, tellStaff } from './roster';

@@ -4,7 +4,7 @@ import { elapsed } from '@heartnote/domain/durations';
 import { LIVE_SWAP_STATUSES, SWAP_STEPS, type SwapStep } from '@heartnote/domain/swaps';
 import { found, invalid, notFound, Refusal } from '../../http/refusal';
 import type { Member } from '../auth/callers';
-import { managerIdsOf } from '../notices/notify';
+import { managerIdsOf } from '../team/members';
 import { involving } from './lapses';
 import { checkNoOverlap, readShift } from './readShifts';
 import type { Roster } from './roster';

@@ -3,7 +3,7 @@ import { elapsed } from '@heartnote/domain/durations';
 import { addDays, type Day, mondayOf, wallClock } from '@heartnote/domain/storeTime';
 import { formatWeek } from '@heartnote/domain/timeText';
 import { momentOf, spanOfDays } from '../stores/calendar';
-import { teamOf } from '../team/membership';
+import { teamOf } from '../team/members';
 import { findOverlap, shiftsOf } from './readShifts';
 import { type Roster, tellStaff } from './roster';
 import { announceShifts } from './shifts';

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../db/transact';
 import { room } from '../../live/rooms';
 import { lockProducts } from '../catalogue/products';
+import { announceCatalogue } from '../catalogue/snapshot';
 import { tellOfRelease, tellOfRestock } from '../requests/waitingShoppers';
 
 export interface Movement {
@@ -55,9 +56,7 @@ async function record({ db, now }: Tx, movements: Movement[]): Promise<MovedProd
 
 function announce(tx: Tx, moved: MovedProduct[]): void {
   if (moved.length > MOST_SINGLE_EVENTS) {
-    for (const storeId of new Set(moved.map((product) => product.storeId))) {
-      tx.emit([room.visitors(storeId), room.team(storeId)], { type: 'catalogue' });
-    }
+    for (const storeId of new Set(moved.map((product) => product.storeId))) announceCatalogue(tx, storeId);
     return;
   }
   for (const { productId, storeId, onHand, reserved, version } of moved) {

@@ -4,7 +4,8 @@ import { flagOpenStretch } from '../clock/openStretches';
 import { withdrawTeamNotices } from '../notices/notify';
 import type { Roster } from '../schedule/roster';
 import { removeFutureShifts } from '../schedule/shifts';
-import { finishChange, teamOf } from './membership';
+import { teamOf } from './members';
+import { finishChange } from './membership';
 
 /** Makes a member a shopper. Their time records stay. */
 export async function dismiss(roster: Roster, userId: string): Promise<TeamMember> {

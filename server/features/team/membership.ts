@@ -1,15 +1,9 @@
 import type { TeamMember } from '@heartnote/domain/contracts/team';
-import type { NotNull, SelectQueryBuilder } from 'kysely';
-import type { Db } from '../../db/connect';
-import type { Tables } from '../../db/tables';
 import { takeTurn, type Tx } from '../../db/transact';
 import { Refusal } from '../../http/refusal';
 import { room } from '../../live/rooms';
-import { managerIdsOf, withdrawTeamNotices } from '../notices/notify';
-
-export function teamOf(db: Db, storeId: string): SelectQueryBuilder<Tables, 'users', TeamMember> {
-  return db.selectFrom('users').selectAll().where('storeId', '=', storeId).$narrowType<{ phone: NotNull }>();
-}
+import { withdrawTeamNotices } from '../notices/notify';
+import { managerIdsOf } from './members';
 
 /** Undoes a change that leaves no manager; otherwise makes it apply at once. */
 export async function finishChange(tx: Tx, storeId: string, userId: string): Promise<void> {

@@ -3,7 +3,8 @@ import { transact } from '../../db/transact';
 import { type Route, route } from '../../http/route';
 import { withRoster } from '../schedule/roster';
 import { dismiss } from './leaving';
-import { enrol, teamOf } from './membership';
+import { teamOf } from './members';
+import { enrol } from './membership';
 
 export const teamRoutes: Route[] = [
   route(listTeam, async ({ db }, { caller }) => ({

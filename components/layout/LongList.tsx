@@ -1,0 +1,53 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { type Source, useScrolling } from './useScrolling';
+
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'numColumns'> {
+  source?: Source;
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  render: (item: Item, index: number) => ReactNode;
+  header?: ReactNode;
+  empty?: ReactElement;
+  /** What the items were chosen by. When it changes, the list starts again from the top. */
+  selection?: string;
+}
+
+/** For content that can grow long: only what is in view is drawn, and older pages load at the end. */
+export function LongList<Item>({
+  source,
+  items,
+  keyOf,
+  render,
+  header,
+  empty,
+  selection,
+  ...rest
+}: ListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
+  return (
+    <FlashList
+      {...rest}
+      {...useScrolling(source)}
+      ref={list}
+      drawDistance={200}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View style={styles.cell}>{render(item, index)}</View>}
+      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
+      ListEmptyComponent={empty}
+      onEndReached={source?.loadMore}
+      // Otherwise a search would scroll to keep its old first result in view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.cells}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { paddingHorizontal: space.lg - space.md / 2, paddingBottom: space.xl },
+  cell: { flexGrow: 1, gap: space.md, padding: space.md / 2 },
+});

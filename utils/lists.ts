@@ -1,0 +1,7 @@
+export function idOf({ id }: { id: string }): string {
+  return id;
+}
+
+export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
