@@ -1,4 +1,4 @@
-import { type listBranchesWith, type Perfume, type Product } from '@heartnote/domain/contracts/catalogue';
+import type { listBranchesWith, Perfume, Product } from '@heartnote/domain/contracts/catalogue';
 import type { OutputOf } from '@heartnote/domain/contracts/endpoint';
 import { dayOf, wallClock } from '@heartnote/domain/storeTime';
 import { formatDate } from '@heartnote/domain/timeText';
@@ -10,6 +10,7 @@ import { queryClient } from '@/services/cache/queryClient';
 import { fetchLevels, type Levels, STOCK_KEY } from '@/services/cache/stockLevels';
 import { useIsOnTeam } from '@/stores/account';
 import { useClientId } from './useClientId';
+import { useIsOnline } from './useDevice';
 import { both, type Read, useRead } from './useRead';
 import { useStore } from './useStores';
 
@@ -50,7 +51,7 @@ export function useShelf(storeId: string): Read<Shelf> {
 export function useLastUpdated(): string | undefined {
   const { id, timezone } = useStore();
   const updatedAt = useShelf(id).data?.updatedAt;
-  if (!updatedAt) return undefined;
+  if (useIsOnline() || !updatedAt) return undefined;
   const { day, time } = wallClock(updatedAt, timezone);
   return `Last updated ${time}${day === dayOf(new Date(), timezone) ? '' : ` on ${formatDate(day)}`}`;
 }

@@ -1,21 +1,19 @@
 import { browse, familiesIn, NO_FILTER } from '@heartnote/domain/catalogue';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState, memo } from 'react';
 import { Page } from '@/components/layout/Page';
 import { FamilyStrip } from '@/components/shop/FamilyStrip';
-import { RefineSheet } from '@/components/shop/RefineSheet';
+import { RefineButton } from '@/components/shop/RefineSheet';
 import { ShelfGrid } from '@/components/shop/ShelfGrid';
 import { StoreChip } from '@/components/shop/StoreChip';
-import { IconButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { availableOf, EMPTY_SHELF, useLastUpdated, useShelf } from '@/hooks/useShelf';
 import { useStore } from '@/hooks/useStores';
 
-export default function Shop(): ReactElement {
+export default memo(function Shop(): ReactElement {
   const { perfumes, levels } = useShelf(useStore().id).data ?? EMPTY_SHELF;
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
-  const [isRefining, setRefining] = useState(false);
 
   const query = useDeferredValue(typed);
   const applied = useDeferredValue(filter);
@@ -28,35 +26,15 @@ export default function Shop(): ReactElement {
     setFilter(NO_FILTER);
   }, []);
 
-  const isRefined = filter.notes.length > 0 || filter.inStockOnly || filter.sort !== NO_FILTER.sort;
   const search = (
     <SearchField placeholder="Name, house or note" value={typed} onChange={setTyped}>
-      <IconButton
-        square
-        label={isRefined ? 'Filters, in use' : 'Filters'}
-        icon="options-outline"
-        look={isRefined ? 'solid' : 'quiet'}
-        onPress={() => setRefining(true)}
-      />
+      <RefineButton perfumes={perfumes} filter={filter} onChange={setFilter} matchCount={found.length} />
     </SearchField>
   );
   return (
     <Page title={<Wordmark />} actions={<StoreChip />} toolbar={search} offlineNote={useLastUpdated()}>
-      <FamilyStrip
-        families={familiesIn(perfumes)}
-        chosen={filter.families}
-        onChoose={(families) => setFilter({ ...filter, families })}
-      />
+      <FamilyStrip families={familiesIn(perfumes)} filter={filter} onChange={setFilter} />
       <ShelfGrid found={found} selection={JSON.stringify([query, applied])} onShowAll={showAll} />
-      {isRefining && (
-        <RefineSheet
-          perfumes={perfumes}
-          filter={filter}
-          onChange={setFilter}
-          matchCount={found.length}
-          onClose={() => setRefining(false)}
-        />
-      )}
     </Page>
   );
-}
+});

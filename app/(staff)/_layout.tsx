@@ -1,13 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { TabbedApp } from '@/components/layout/TabbedApp';
 import { useBoundaryChecks } from '@/hooks/useClock';
 import { useWaitingWork } from '@/hooks/useWaitingWork';
-import { inBackground } from '@/services/faults';
-import { askToNotify } from '@/services/push';
 
 export default function TeamTabs(): ReactElement {
   useBoundaryChecks();
-  useEffect(() => inBackground(askToNotify()), []);
+
   const { offers, messages, pickups, approvals, reviews } = useWaitingWork();
   return (
     <TabbedApp

@@ -6,7 +6,7 @@ import { dayOf } from '@heartnote/domain/storeTime';
 import { counted, firstName } from '@heartnote/domain/text';
 import { formatLongDay, formatRoughDuration } from '@heartnote/domain/timeText';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { ClockButtons } from '@/components/clock/ClockButtons';
 import { ClockDial } from '@/components/clock/ClockDial';
 import { TodayCard } from '@/components/clock/TodayCard';
@@ -67,7 +67,7 @@ function WaitingPickups({ now }: { now: Date }): ReactElement | null {
   );
 }
 
-export default function Clock(): ReactElement {
+export default memo(function Clock(): ReactElement {
   const duty = useDuty();
   const { name, timezone } = useStore();
   const user = useUser();
@@ -106,4 +106,4 @@ export default function Clock(): ReactElement {
       </Loaded>
     </Page>
   );
-}
+});

@@ -59,13 +59,13 @@ export function Page({ toolbar, footer, offlineNote, children, ...heading }: Pro
       <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
         <OfflineStrip note={offlineNote} />
         {(heading.title ?? heading.back) ? <Heading {...heading} /> : null}
-        {toolbar ? (
+        {isOpen && toolbar ? (
           <Column gap="md" style={styles.toolbar}>
             {toolbar}
           </Column>
         ) : null}
         <Column grow>{isOpen && children}</Column>
-        {footer ? (
+        {isOpen && footer ? (
           <Column gap="sm" style={styles.footer}>
             {footer}
           </Column>

@@ -5,7 +5,7 @@ import { useClockQueueReplay } from '@/hooks/useClock';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useNoticeAlerts } from '@/hooks/useNoticeAlerts';
 import { inBackground } from '@/services/faults';
-import { registerForPush } from '@/services/push';
+import { registerForPush, askToNotify } from '@/services/push';
 import { useAccount, useIsManager, useIsOnTeam } from '@/stores/account';
 import { withStore } from './NeedsStore';
 
@@ -13,7 +13,8 @@ import { withStore } from './NeedsStore';
 function SignedIn(): ReactElement {
   useNoticeAlerts();
   useClockQueueReplay();
-  useEffect(() => inBackground(registerForPush()), []);
+  const isOnTeam = useIsOnTeam();
+  useEffect(() => inBackground(isOnTeam ? askToNotify() : registerForPush()), [isOnTeam]);
   return <BiometricOffer />;
 }
 

@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +22,50 @@ interface Props {
   tabs: Record<string, Tab>;
 }
 
+interface ButtonProps extends Tab {
+  isOpen: boolean;
+  routeKey: string;
+  routeName: string;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+/** Memoised, because the navigator draws its bar three times for each change of tab. */
+const TabButton = memo(function TabButton({
+  label,
+  icon,
+  waiting,
+  isOpen,
+  routeKey,
+  routeName,
+  navigation,
+}: ButtonProps): ReactElement {
+  const color = isOpen ? 'green' : 'hint';
+
+  function open(): void {
+    // The event is what takes an open tab back to its first page.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isOpen) navigation.navigate(routeName);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isOpen}
+      aria-label={waiting ? `${label}, ${waiting} waiting` : label}
+      onPress={open}
+      style={styles.tab}
+    >
+      <Icon name={isOpen ? icon : `${icon}-outline`} size={24} color={color} />
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+      <View style={styles.count}>
+        <WaitingCount count={waiting} />
+      </View>
+    </Touchable>
+  );
+});
+
 function Bar({ tabs, state, navigation, insets }: Props & BottomTabBarProps): ReactElement {
   // Once the first screen is up, the others are drawn unseen, one by one, so that a tap only has to show them.
   const prepare = useEffectEvent((index: number) => {
@@ -37,34 +81,16 @@ function Bar({ tabs, state, navigation, insets }: Props & BottomTabBarProps): Re
   }, [count]);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const { label, icon, waiting } = tabs[name] as Tab;
-        const isOpen = index === state.index;
-        const color = isOpen ? 'green' : 'hint';
-        function open(): void {
-          // The event is what takes an open tab back to its first page.
-          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-          if (!isOpen) navigation.navigate(name);
-        }
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={isOpen}
-            aria-label={waiting ? `${label}, ${waiting} waiting` : label}
-            onPress={open}
-            style={styles.tab}
-          >
-            <Icon name={isOpen ? icon : `${icon}-outline`} size={24} color={color} />
-            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {label}
-            </Text>
-            <View style={styles.count}>
-              <WaitingCount count={waiting} />
-            </View>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          {...(tabs[name] as Tab)}
+          isOpen={index === state.index}
+          routeKey={key}
+          routeName={name}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ShelfFilter } from '@heartnote/domain/catalogue';
+import { type ReactElement, memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { space } from '@/constants/theme';
@@ -7,11 +8,17 @@ const FAMILIES_SHOWN = 12;
 
 interface Props {
   families: string[];
-  chosen: string[];
-  onChoose: (families: string[]) => void;
+  filter: ShelfFilter;
+  onChange: (filter: ShelfFilter) => void;
 }
 
-export function FamilyStrip({ families, chosen, onChoose }: Props): ReactElement | null {
+export const FamilyStrip = memo(function FamilyStrip({
+  families,
+  filter,
+  onChange,
+}: Props): ReactElement | null {
+  const chosen = filter.families;
+  const onChoose = (only: string[]): void => onChange({ ...filter, families: only });
   if (families.length === 0) return null;
   return (
     <ScrollView
@@ -36,7 +43,7 @@ export function FamilyStrip({ families, chosen, onChoose }: Props): ReactElement
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },

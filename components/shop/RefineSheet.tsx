@@ -9,7 +9,7 @@ import {
 import type { Perfume } from '@heartnote/domain/contracts/catalogue';
 import { SearchIndex } from '@heartnote/domain/search';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
 import { MenuSwitch } from '@/components/ui/Menu';
 import { SearchField } from '@/components/ui/SearchField';
@@ -33,7 +33,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function RefineSheet({ perfumes, filter, onChange, matchCount, onClose }: Props): ReactElement {
+function RefineSheet({ perfumes, filter, onChange, matchCount, onClose }: Props): ReactElement {
   const [noteQuery, setNoteQuery] = useState('');
   const noteIndex = useMemo(() => new SearchIndex(notesIn(perfumes), (note) => [note]), [perfumes]);
   const notes = [...new Set([...noteIndex.search(noteQuery).slice(0, CHIPS_SHOWN), ...filter.notes])];
@@ -81,5 +81,23 @@ export function RefineSheet({ perfumes, filter, onChange, matchCount, onClose }:
         />
       </Column>
     </Sheet>
+  );
+}
+
+export function RefineButton(props: Omit<Props, 'onClose'>): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const { notes, inStockOnly, sort } = props.filter;
+  const isRefined = notes.length > 0 || inStockOnly || sort !== NO_FILTER.sort;
+  return (
+    <>
+      <IconButton
+        square
+        label={isRefined ? 'Filters, in use' : 'Filters'}
+        icon="options-outline"
+        look={isRefined ? 'solid' : 'quiet'}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <RefineSheet {...props} onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState, useDeferredValue } from 'react';
 import {
   AccessibilityInfo,
   Animated,
@@ -29,13 +29,8 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** Mount it to show it. For a second step, change its panel: iOS cannot open one as another closes. */
-export function SheetFrame({
-  title,
-  onClose,
-  children,
-}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
-  const insets = useSafeAreaInsets();
+function Rising({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(space.huge));
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
@@ -46,6 +41,26 @@ export function SheetFrame({
       }).start(),
     );
   }, [drop]);
+
+  return (
+    <Animated.View
+      style={[styles.sheet, { paddingBottom: bottom + space.lg, transform: [{ translateY: drop }] }]}
+    >
+      <View style={styles.handle} />
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Mount it to show it. For a second step, change its panel: iOS cannot open one as another closes. */
+export function SheetFrame({
+  title,
+  onClose,
+  children,
+}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  // The scrim answers the tap, and the sheet rises once it is drawn.
+  const isDrawn = useDeferredValue(true, false);
 
   return (
     <Modal
@@ -60,15 +75,7 @@ export function SheetFrame({
         style={[styles.scrim, { paddingTop: insets.top + space.huge }]}
       >
         <Pressable aria-label="Dismiss" role="button" onPress={onClose} style={styles.outside} />
-        <Animated.View
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom + space.lg, transform: [{ translateY: drop }] },
-          ]}
-        >
-          <View style={styles.handle} />
-          {children}
-        </Animated.View>
+        {isDrawn && <Rising>{children}</Rising>}
       </KeyboardAvoidingView>
     </Modal>
   );

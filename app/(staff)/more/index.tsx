@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { PersonCard } from '@/components/account/PersonCard';
 import { Page } from '@/components/layout/Page';
 import { Scroll } from '@/components/layout/Scroll';
@@ -13,7 +13,7 @@ function link(icon: IconName, label: string, path: string, count?: number): Reac
   return <MenuLink lead={icon} label={label} count={count} onPress={() => router.push(path)} />;
 }
 
-export default function More(): ReactElement {
+export default memo(function More(): ReactElement {
   const user = useUser();
   const waiting = useWaitingWork();
   const unreadNotices = useNotices().data?.unread;
@@ -42,4 +42,4 @@ export default function More(): ReactElement {
       </Scroll>
     </Page>
   );
-}
+});
