@@ -22,19 +22,17 @@ async function demo(shop) {
     product: holds.find(({ status }) => status === 'ready').productId,
     soldOut: request.productId,
     request: request.id,
+    member: people.staff.id,
   };
   return { people, ids };
 }
 
 async function empty(shop) {
   const store = await shop.addStore();
+  const staff = await store.addMember('Sam Okafor');
   return {
-    people: {
-      manager: store.manager,
-      staff: await store.addMember('Sam Okafor'),
-      shopper: await shop.signIn('Lena Park'),
-    },
-    ids: {},
+    people: { manager: store.manager, staff, shopper: await shop.signIn('Lena Park') },
+    ids: { member: staff.id },
   };
 }
 
@@ -49,10 +47,11 @@ async function awkward(shop) {
   return scene;
 }
 
-function failCalls(page, shop) {
-  const isForData = ({ origin, pathname }) => origin === shop.url && !/^\/(stores|health|dev)/.test(pathname);
-  return page.route(isForData, (route) => route.fulfill(failure));
-}
+const answeringCalls = (answer) => (page, shop) =>
+  page.route(
+    ({ origin, pathname }) => origin === shop.url && !/^\/(stores|health|dev)/.test(pathname),
+    answer,
+  );
 
 async function goOffline(page, shop) {
   await page.waitForFunction(() => localStorage['heartnote.cache.public']);
@@ -70,14 +69,13 @@ const failure = {
 export const SCENES = {
   usual: { arrange: demo, withSheets: true },
   empty: { arrange: empty },
-  error: {
-    arrange: demo,
-    prepare: failCalls,
-  },
+  loading: { arrange: demo, prepare: answeringCalls(() => {}), neverSettles: true },
+  error: { arrange: demo, prepare: answeringCalls((route) => route.fulfill(failure)) },
   offline: { arrange: demo, onceOpen: goOffline },
   // A phone's text size has no equal in a browser, so each text is enlarged.
   awkward: {
     arrange: awkward,
+    withSheets: true,
     style: '[dir=auto]:not([dir=auto] *, [aria-hidden], [role=tab] *, input, textarea) { zoom: 1.3 }',
   },
 };
