@@ -1,16 +1,17 @@
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
-import { type reviewEntry, type TimeEntry, type Timesheet } from '@heartnote/domain/contracts/timeEntries';
+import type { Paged } from '@heartnote/domain/contracts/fields';
+import type { reviewEntry, TimeEntry, Timesheet } from '@heartnote/domain/contracts/timeEntries';
 import type { Day } from '@heartnote/domain/storeTime';
 import { call, download, itemsOf } from '@/api/client';
 import { device } from '@/services/device/ports';
 import { useIsManager } from '@/stores/account';
 import { type Change, type Reaction, useChange } from './useChange';
-import { type Read, useRead } from './useRead';
+import { type Read, useRead, usePagedRead } from './useRead';
 
-export function useTimesheets(week: Day): Read<Timesheet[]> {
-  return useRead({
+export function useTimesheets(week: Day): Read<Paged<Timesheet>> {
+  return usePagedRead({
     key: ['account', 'timesheets', week],
-    fetch: () => itemsOf(call('GET /timesheets', { query: { week } })),
+    fetch: (cursor) => call('GET /timesheets', { query: { week, cursor } }),
     refreshOn: ['time_entry', 'team'],
   });
 }

@@ -131,9 +131,9 @@ export const listTimesheets = endpoint({
   method: 'GET',
   path: '/timesheets',
   access: 'staff',
-  summary: "Read a week's hours, net of breaks: your own, or for a manager everyone's",
-  query: ofWeek,
-  output: listOf(timesheet),
+  summary: "Read a week's hours, net of breaks: your own, or for a manager everyone's by name",
+  query: ofWeek.extend({ cursor }),
+  output: pageOf(timesheet),
 });
 
 export const exportTimesheets = endpoint({

@@ -19,3 +19,9 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
   const items = rows.slice(0, PAGE_SIZE);
   return { items, next: rows.length > PAGE_SIZE ? String(items.at(-1)?.position) : null };
 }
+
+/** One page of a list that is already in memory. Its cursor is a position. */
+export function slicePage<Item>(all: Item[], cursor: string = '0'): Paged<Item> {
+  const end = Number(cursor) + PAGE_SIZE;
+  return { items: all.slice(Number(cursor), end), next: end < all.length ? String(end) : null };
+}

@@ -7,8 +7,8 @@ import { shopForEachTest } from '../support/eachTest';
 import { metresAway } from '../support/shop';
 
 const FRIDAY = '2027-01-15';
-let shop, noor, sam;
-shopForEachTest((made) => ({ shop, noor, sam } = made));
+let shop, store, noor, sam;
+shopForEachTest((made) => ({ shop, store, noor, sam } = made));
 
 const moment = (time) => inStoreTime(time.includes('T') ? time : `${FRIDAY}T${time}`, 'Europe/London');
 const send = (type, time, fields = {}, who = sam) =>
@@ -90,6 +90,17 @@ test('an overnight stretch belongs to the day on which it starts', async () => {
   await punch('clock_in', '20:00');
   await punch('clock_out', '2027-01-16T01:10');
   expect([await hours(), await flagged()]).toEqual([[`${FRIDAY} 5 h 10 min`], []]);
+});
+
+test("a large team's timesheets come by page, and the export has them all", async () => {
+  for (let number = 10; number < 40; number++) await store.addMember(`Élise ${number}`);
+  const first = await noor.get(`/timesheets?week=${FRIDAY}`);
+  expect(first.items).toHaveLength(30);
+  expect(await noor.get(`/timesheets?week=${FRIDAY}&cursor=${first.next}`)).toMatchObject({
+    items: [{ staffId: noor.id }, { staffId: sam.id }],
+    next: null,
+  });
+  expect((await noor.get(`/timesheets/export?week=${FRIDAY}`)).trim().split('\n')).toHaveLength(33);
 });
 
 test('hours are real time across a clock change', async () => {

@@ -3,8 +3,8 @@ import { counted } from '@heartnote/domain/text';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Loaded } from '@/components/layout/Loaded';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
-import { Scroll } from '@/components/layout/Scroll';
 import { WeekSwitch } from '@/components/schedule/WeekSwitch';
 import { ReviewSheet } from '@/components/timesheets/ReviewSheet';
 import { TimesheetCard } from '@/components/timesheets/TimesheetCard';
@@ -39,24 +39,30 @@ export default function Timesheets(): ReactElement {
       toolbar={<WeekSwitch week={week} />}
     >
       <Loaded read={timesheets} bones="cards">
-        {(sheets) => (
-          <Scroll source={timesheets}>
-            {toReview > 0 && (
-              <Banner
-                icon="flag-outline"
-                title={`${counted(toReview, 'entry', 'entries')} to review`}
-                detail="Accept, correct or dismiss each one"
-                onPress={() => router.push('/more/time-review')}
-              />
-            )}
-            {sheets.map((sheet) => (
+        {({ items }) => (
+          <LongList
+            source={timesheets}
+            items={items}
+            selection={week.monday}
+            keyOf={({ staffId }) => staffId}
+            header={
+              toReview > 0 && (
+                <Banner
+                  icon="flag-outline"
+                  title={`${counted(toReview, 'entry', 'entries')} to review`}
+                  detail="Accept, correct or dismiss each one"
+                  onPress={() => router.push('/more/time-review')}
+                />
+              )
+            }
+            render={(sheet) => (
               <TimesheetCard
                 key={sheet.staffId}
                 sheet={sheet}
                 onReview={isManager ? setReviewing : undefined}
               />
-            ))}
-          </Scroll>
+            )}
+          />
         )}
       </Loaded>
       {reviewing && <ReviewSheet entry={reviewing} onClose={() => setReviewing(undefined)} />}

@@ -10,14 +10,14 @@ import {
 import { elapsed } from '@heartnote/domain/durations';
 import { mondayOf } from '@heartnote/domain/storeTime';
 import { sql } from 'kysely';
-import { readPage } from '../../db/paging';
+import { readPage, slicePage } from '../../db/paging';
 import { transact } from '../../db/transact';
 import { sendCsv } from '../../http/csv';
 import { type Route, route } from '../../http/route';
 import { entriesOf, inOrderFrom } from './entries';
 import { recordEvent, shiftsNear } from './record';
 import { reviewTimeEntry } from './review';
-import { timesheetsAsCsv, timesheetsOf } from './timesheets';
+import { timesheetsAsCsv, timesheetsOf, workWeekOf, peopleOf } from './timesheets';
 
 export const clockRoutes: Route[] = [
   route(recordClockEvent, (context, { caller, body }) =>
@@ -53,12 +53,19 @@ export const clockRoutes: Route[] = [
     transact(context, (tx) => reviewTimeEntry(tx, caller, params.id, body)),
   ),
 
-  route(listTimesheets, async (context, { caller: { id, role, storeId }, query: { week } }) => ({
-    items: await timesheetsOf(context, { storeId, week, staffId: role === 'manager' ? undefined : id }),
-  })),
+  route(listTimesheets, async (context, { caller, query }) => {
+    const week = await workWeekOf(context.db, caller.storeId, query.week);
+    const people =
+      caller.role === 'manager'
+        ? await peopleOf(context.db, week)
+        : [{ staffId: caller.id, staffName: caller.name }];
+    const { items, next } = slicePage(people, query.cursor);
+    return { items: await timesheetsOf(context, week, items), next };
+  }),
 
-  route(exportTimesheets, async (context, { caller: { storeId }, query: { week }, reply }) => {
-    const csv = timesheetsAsCsv(await timesheetsOf(context, { storeId, week }), week);
-    return sendCsv(reply, `hours-${mondayOf(week)}.csv`, csv);
+  route(exportTimesheets, async (context, { caller, query, reply }) => {
+    const week = await workWeekOf(context.db, caller.storeId, query.week);
+    const timesheets = await timesheetsOf(context, week, await peopleOf(context.db, week));
+    return sendCsv(reply, `hours-${mondayOf(query.week)}.csv`, timesheetsAsCsv(timesheets, week));
   }),
 ];

@@ -3,11 +3,12 @@ import type { TimeEntry, Timesheet, WorkedStretch } from '@heartnote/domain/cont
 import { after, HOUR } from '@heartnote/domain/durations';
 import { type Day, dayOf, daysOfWeek, mondayOf } from '@heartnote/domain/storeTime';
 import { awaitsReview } from '@heartnote/domain/timeReview';
+import { sql } from 'kysely';
 import type { Workplace } from '../../context';
+import type { Db } from '../../db/connect';
 import { toCsv } from '../../http/csv';
-import { spanOfDays } from '../stores/calendar';
+import { spanOfDays, type Span } from '../stores/calendar';
 import { readStore } from '../stores/readStore';
-import { teamOf } from '../team/members';
 import { entriesOf, inOrderFrom, STRETCH_REACH } from './entries';
 
 function hoursOf(
@@ -37,43 +38,53 @@ function hoursOf(
   return { stretches, entries, workedMs: totalWorked(stretches) };
 }
 
-/** One for each member, and for anyone who has since left but worked that week. */
+export interface WorkWeek extends Span {
+  storeId: string;
+  timezone: string;
+  days: Day[];
+}
+
+type Person = Pick<Timesheet, 'staffId' | 'staffName'>;
+
+export async function workWeekOf(db: Db, storeId: string, week: Day): Promise<WorkWeek> {
+  const { timezone } = await readStore(db, storeId);
+  return { storeId, timezone, days: daysOfWeek(week), ...spanOfDays(mondayOf(week), 7, timezone) };
+}
+
+/** Each member, and anyone who has since left but clocked that week, by name. */
+export function peopleOf(db: Db, { storeId, start, end }: WorkWeek): Promise<Person[]> {
+  return db
+    .selectFrom('users')
+    .select(['id as staffId', 'name as staffName'])
+    .where(
+      sql<boolean>`id in (
+      select id from users where store_id = ${storeId}
+      union select staff_id from time_entries where store_id = ${storeId} and at >= ${start} and at < ${end})`,
+    )
+    .orderBy(sql`lower(unaccent(name))`)
+    .orderBy('id')
+    .execute();
+}
+
 export async function timesheetsOf(
   { db, clock }: Workplace,
-  { storeId, staffId, week }: { storeId: string; staffId?: string; week: Day },
+  { storeId, timezone, days, start, end }: WorkWeek,
+  people: Person[],
 ): Promise<Timesheet[]> {
-  const { timezone } = await readStore(db, storeId);
-  const { start, end } = spanOfDays(mondayOf(week), 7, timezone);
-  const [team, entries] = await Promise.all([
-    teamOf(db, storeId)
-      .where((where) => where.and({ id: staffId }))
-      .execute(),
-    inOrderFrom(entriesOf(db, { storeId, staffId }), start)
-      .where('at', '<', after(end, STRETCH_REACH).toISOString())
-      .execute(),
-  ]);
-
-  const people = new Map(
-    team.map(({ id, name }) => [id, { staffName: name, own: [] as TimeEntry[], onTeam: true }]),
-  );
-  for (const entry of entries) {
-    const person = people.get(entry.staffId) ?? { staffName: entry.staffName, own: [], onTeam: false };
-    people.set(entry.staffId, person);
-    person.own.push(entry);
-  }
-  return [...people]
-    .map(([id, { own, ...person }]) => ({
-      ...person,
-      staffId: id,
-      ...hoursOf(own, daysOfWeek(week), timezone, clock.now()),
-    }))
-    .filter((sheet) => sheet.onTeam || sheet.entries.length > 0)
-    .sort((a, b) => a.staffName.localeCompare(b.staffName));
+  const entriesBy = new Map<string, TimeEntry[]>(people.map(({ staffId }) => [staffId, []]));
+  const entries = await inOrderFrom(entriesOf(db, { storeId }), start)
+    .where('at', '<', after(end, STRETCH_REACH).toISOString())
+    .where('staffId', '=', sql<string>`any(${[...entriesBy.keys()]})`)
+    .execute();
+  for (const entry of entries) entriesBy.get(entry.staffId)?.push(entry);
+  return people.map((person) => ({
+    ...person,
+    ...hoursOf(entriesBy.get(person.staffId) ?? [], days, timezone, clock.now()),
+  }));
 }
 
 /** A row for each person, in decimal hours, as payroll takes them. */
-export function timesheetsAsCsv(timesheets: Timesheet[], week: Day): string {
-  const days = daysOfWeek(week);
+export function timesheetsAsCsv(timesheets: Timesheet[], { days }: WorkWeek): string {
   const inHours = (ms: number): string => (ms / HOUR).toFixed(2);
   return toCsv([
     ['Name', ...days, 'Total hours', 'Entries to review', 'Missing clock-outs'],
