@@ -6,7 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LockScreen } from '@/components/account/LockScreen';
 import { RootStack } from '@/components/layout/RootStack';
@@ -30,6 +30,8 @@ export default function AppFrame(): ReactElement | null {
   const phase = useAccount((account) => account.phase);
   const isReady = phase !== 'starting' && (hasFonts || fontError !== null);
 
+  const isShown = useDeferredValue(isReady);
+
   useEffect(() => inBackground(openApp()), []);
   useEffect(() => {
     if (isReady) hideSplash();
@@ -42,7 +44,7 @@ export default function AppFrame(): ReactElement | null {
       <View style={styles.surround}>
         <View style={styles.column}>{isReady && (phase === 'locked' ? <LockScreen /> : <RootStack />)}</View>
       </View>
-      <Toasts />
+      {isShown && <Toasts />}
     </QueryClientProvider>
   );
 }

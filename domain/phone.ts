@@ -22,6 +22,7 @@ export function readPhone(typed: string): PhoneReading {
     : { problem: 'That is not a whole phone number. Check the digits' };
 }
 
+/** In groups that stay on one line. */
 export function formatPhone(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  return parsePhoneNumberFromString(phone)?.formatInternational().replaceAll(' ', '\u00a0') ?? phone;
 }

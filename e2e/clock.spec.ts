@@ -31,7 +31,7 @@ test('check 6: clocking in away from the store is refused and records nothing', 
   await phone.sees('You are not at the store', /signal is too weak/);
 
   await addShift(store, sam, 11, '14:00');
-  await phone.sees('14:00–18:00');
+  await phone.sees('14:00–18:00', 'You can clock in from 13:45.');
   await phone.dev('At the store');
   await phone.tap('Clock in');
   await phone.sees('Clock-in opens at 13:45');
@@ -170,7 +170,7 @@ test('a week is drafted, published, worked and reviewed into the right hours', a
   await staff.sees('10:00–17:30', '7 h 30 min this week');
 
   await staff.tab('Clock');
-  await staff.sees("Today's shift");
+  await staff.sees("Today's shift", 'You can clock in now.');
   await staff.setOffline(true);
   await staff.sees(/^Offline/);
   const aheadMs = await staff.page.evaluate(() => JSON.parse(localStorage['dev.simulation']).state.aheadMs);

@@ -26,7 +26,15 @@ test('a week is copied, a copy is edited and another deleted, and an overlap is 
 
   await phone.within('Tuesday').open('Sam Okafor');
   await phone.tap('Delete shift');
-  await phone.sees('Publish 1 draft');
+  await phone.tap('Publish 1 draft');
+  await phone.sees('No drafts');
+
+  await phone.open('Sam Okafor');
+  await phone.tap('Delete shift');
+  await phone.sees('Sam is told that Mon 11 Jan, 20:00–01:00 is off.');
+  await phone.tap('Delete');
+  await phone.tab('My shifts');
+  await phone.sees('Nothing is published', 'Plan the week');
 });
 
 test('the last manager is kept, and a member is promoted and removed', async ({ store, sam, phoneOf }) => {

@@ -266,8 +266,7 @@ test('staff find holds, hand over fewer, cancel with a reason and put back', asy
   await counter.type({ 'Code, name or phone': omar.phone.slice(-4) });
   await counter.doesNotSee(/Lena Park/);
   await counter.tap('More actions');
-  await counter.tap('Hand over now');
-  await counter.within('Bottles handed over').tap('Fewer');
+  await counter.tap('Hand over fewer');
   await counter.sees('$256');
   await counter.tap('Confirm collected');
 

@@ -1,16 +1,28 @@
 import type { BodyOf } from '@heartnote/domain/contracts/endpoint';
 import type { createShift, Shift } from '@heartnote/domain/contracts/shifts';
-import { addDays, type Day } from '@heartnote/domain/storeTime';
-import { call, itemsOf } from '@/api/client';
+import { addDays, type Day, dayOf } from '@heartnote/domain/storeTime';
+import { call } from '@/api/client';
 import { type Change, type Reaction, useChange } from './useChange';
 import { type Read, useRead } from './useRead';
 import { useSaveRecord } from './useSaveRecord';
+import { useStore } from './useStores';
 
-/** The server turns the days into the store's own bounds. */
-export function useShifts(from: Day, days: number): Read<Shift[]> {
+export interface DatedShift extends Shift {
+  /** The store's day on which it starts. */
+  day: Day;
+}
+
+/** The shifts that start on these days. The server turns the days into the store's own bounds. */
+export function useShifts(from: Day, days: number): Read<DatedShift[]> {
+  const { timezone } = useStore();
   return useRead({
-    key: ['account', 'shifts', from, days],
-    fetch: () => itemsOf(call('GET /shifts', { query: { from, to: addDays(from, days) } })),
+    key: ['account', 'shifts', from, days, timezone],
+    async fetch() {
+      const { items } = await call('GET /shifts', { query: { from, to: addDays(from, days) } });
+      return items
+        .map((shift) => ({ ...shift, day: dayOf(shift.start, timezone) }))
+        .filter(({ day }) => day >= from);
+    },
     refreshOn: ['shift', 'team'],
   });
 }

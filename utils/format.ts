@@ -1,4 +1,5 @@
 import { oncePerName } from '@heartnote/domain/memo';
+import { shortened } from '@heartnote/domain/text';
 
 const priceFormatsOf = oncePerName((currency) => {
   const withDecimals = (digits: number): Intl.NumberFormat =>
@@ -38,4 +39,9 @@ export function initialsOf(name: string): string {
     .map((word) => [...word][0])
     .join('')
     .toUpperCase();
+}
+
+/** For a name that shares its line with other facts. */
+export function shortName(name: string): string {
+  return shortened(name, 32);
 }

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bottle } from '@/components/ui/Bottle';
 import { Button } from '@/components/ui/Button';
+import { Glow } from '@/components/ui/Glow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
@@ -31,6 +32,7 @@ export default function Welcome(): ReactElement {
       contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xxl }]}
     >
       <LinearGradient colors={welcomeGradient} style={[styles.window, { paddingTop: top + space.lg }]}>
+        <Glow />
         <Bottle shape={SHAPES.round} palette={PALETTES.floral} initials="AR" height={170 * scale} />
         <View style={{ marginHorizontal: -56 * scale }}>
           <Bottle shape={SHAPES.square} palette={PALETTES.green} initials="HN" height={256 * scale} />

@@ -85,7 +85,7 @@ export default memo(function Clock(): ReactElement {
       subtitle={`${formatLongDay(today)} · ${name}`}
       offlineNote="You can still use the clock"
     >
-      <Loaded read={duty} bones="detail">
+      <Loaded read={duty} bones="clock">
         {({ shifts }) => {
           const shift =
             shiftAround(shifts, now, timezone) ??
@@ -98,7 +98,7 @@ export default memo(function Clock(): ReactElement {
                 <ClockButtons state={state} />
               </Card>
               <UnsettledEntries />
-              <TodayCard shift={shift} punches={stretches.flatMap(({ punches }) => punches)} />
+              <TodayCard now={now} shift={shift} punches={stretches.flatMap(({ punches }) => punches)} />
               <WaitingPickups now={now} />
             </Scroll>
           );

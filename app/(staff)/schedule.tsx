@@ -1,7 +1,7 @@
 import { elapsed } from '@heartnote/domain/durations';
-import { dayOf } from '@heartnote/domain/storeTime';
 import { formatDuration } from '@heartnote/domain/timeText';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Loaded } from '@/components/layout/Loaded';
 import { Page } from '@/components/layout/Page';
 import { Scroll } from '@/components/layout/Scroll';
@@ -11,47 +11,57 @@ import { TeamWeek } from '@/components/schedule/TeamWeek';
 import { WeekSwitch } from '@/components/schedule/WeekSwitch';
 import { Segments } from '@/components/ui/Segments';
 import { useShifts } from '@/hooks/useShifts';
-import { useStore } from '@/hooks/useStores';
 import { useWeek } from '@/hooks/useWeek';
 import { useIsManager, useUser } from '@/stores/account';
+
+/** Narrower than this, or with larger text, the week switch does not fit beside the title. */
+const WIDE_ENOUGH = 340;
 
 export default function Schedule(): ReactElement {
   const week = useWeek();
   const myId = useUser()?.id;
   const isManager = useIsManager();
-  const { timezone } = useStore();
+  const { width, fontScale } = useWindowDimensions();
   const [view, setView] = useState<'mine' | 'team'>('mine');
   const isPlanning = isManager && view === 'team';
 
   const read = useShifts(week.monday, 7);
-  const shifts =
-    read.data?.filter(
-      ({ start, published }) => (published || isPlanning) && dayOf(start, timezone) >= week.monday,
-    ) ?? [];
+  const shifts = read.data?.filter(({ published }) => published || isPlanning) ?? [];
   const total = shifts.reduce(
     (sum, { staffId, start, end }) => sum + (isPlanning || staffId === myId ? elapsed(start, end) : 0),
     0,
   );
   const summary = `${total > 0 ? formatDuration(total) : 'No shifts'} ${week.isCurrent ? 'this' : 'that'} week`;
 
+  const isNarrow = width / fontScale < WIDE_ENOUGH;
+  const toolbar = (isNarrow || isManager) && (
+    <>
+      {isNarrow && <WeekSwitch week={week} />}
+      {isManager && (
+        <Segments labels={{ mine: 'My shifts', team: 'Team' }} chosen={view} onChoose={setView} />
+      )}
+    </>
+  );
+  const plan = isManager ? () => setView('team') : undefined;
+
   return (
     <Page
       title="Schedule"
       subtitle={read.data && summary}
-      actions={<WeekSwitch week={week} />}
-      toolbar={
-        isManager && (
-          <Segments labels={{ mine: 'My shifts', team: 'Team' }} chosen={view} onChoose={setView} />
-        )
-      }
-      footer={isPlanning && <PlanningBar week={week} shifts={shifts} />}
+      actions={!isNarrow && <WeekSwitch week={week} />}
+      toolbar={toolbar}
+      footer={isPlanning && read.data && <PlanningBar week={week} shifts={shifts} />}
     >
       <Loaded read={read} bones="rows">
-        {() => (
-          <Scroll source={read}>
-            {isPlanning ? <TeamWeek week={week} shifts={shifts} /> : <MyWeek week={week} shifts={shifts} />}
-          </Scroll>
-        )}
+        {() =>
+          isPlanning ? (
+            <TeamWeek week={week} read={read} shifts={shifts} />
+          ) : (
+            <Scroll source={read}>
+              <MyWeek week={week} shifts={shifts} onPlan={plan} />
+            </Scroll>
+          )
+        }
       </Loaded>
     </Page>
   );

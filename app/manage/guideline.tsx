@@ -46,11 +46,15 @@ function GuidelineForm({ id, title = '', body = '' }: Partial<Guideline>): React
   );
 }
 
-export default function ManageGuideline(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+function EditGuideline({ id }: { id: string }): ReactElement {
   return (
-    <Loaded read={useGuidelines()} bones="rows" inPage="Guideline">
+    <Loaded read={useGuidelines()} bones="form" inPage="Edit guideline">
       {(all) => <GuidelineForm {...all.find((it) => it.id === id)} />}
     </Loaded>
   );
+}
+
+export default function ManageGuideline(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <EditGuideline id={id} /> : <GuidelineForm />;
 }

@@ -6,7 +6,7 @@ import { useProductRecord } from '@/hooks/useShelf';
 
 function EditProduct({ id }: { id: string }): ReactElement {
   return (
-    <Loaded read={useProductRecord(id)} bones="rows" inPage="Edit product">
+    <Loaded read={useProductRecord(id)} bones="form" inPage="Edit product">
       {(product) => <ProductForm product={product} />}
     </Loaded>
   );

@@ -33,7 +33,7 @@ export default function PerfumeDetail(): ReactElement {
       offlineNote={useLastUpdated()}
       footer={read.data && <ReserveBar key={read.data.id} product={read.data} />}
     >
-      <Loaded read={read} bones="detail">
+      <Loaded read={read} bones="perfume">
         {(product) => (
           <>
             <View style={[styles.floating, styles.left]}>
@@ -48,7 +48,7 @@ export default function PerfumeDetail(): ReactElement {
               />
             </View>
             <Scroll source={read}>
-              <PerfumeArt perfume={product} height={262} style={styles.art} />
+              <PerfumeArt lit perfume={product} height={262} style={styles.art} />
               <WithAside
                 least={160}
                 align="flex-end"

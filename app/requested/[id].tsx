@@ -11,7 +11,7 @@ export default function Requested(): ReactElement {
   const store = useStore(read.data?.storeId);
   return (
     <Page back>
-      <Loaded read={read} bones="detail">
+      <Loaded read={read} bones="record">
         {({ product, note }) => (
           <Confirmation
             headline="Requested"

@@ -15,7 +15,7 @@ export default function Reserved(): ReactElement {
   const store = useStore(read.data?.storeId);
   return (
     <Page back>
-      <Loaded read={read} bones="detail">
+      <Loaded read={read} bones="record">
         {(hold) => (
           <Confirmation
             headline="Reserved"

@@ -17,11 +17,11 @@ export function PersonCard({ user }: { user: User }): ReactElement {
       <Row gap="lg">
         <Initials large name={user.name} />
         <Column grow>
-          <Text variant="heading" weight="bold">
+          <Text variant="heading" weight="bold" numberOfLines={2}>
             {user.name}
           </Text>
           <Caption>{formatPhone(user.phone)}</Caption>
-          <Caption color="green" weight="semibold">
+          <Caption color="green" weight="semibold" numberOfLines={2}>
             {dotted(ROLE_NAMES[user.role], user.storeId && store.name)}
           </Caption>
         </Column>

@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useDevice';
 import { useMarkReadWhileInView, useThread, useThreadOutbox } from '@/hooks/useMessages';
 import { useStore } from '@/hooks/useStores';
 import { useUser } from '@/stores/account';
-import { dotted } from '@/utils/format';
+import { dotted, shortName } from '@/utils/format';
 import { Bubble, NotDelivered } from './Bubble';
 import { Composer } from './Composer';
 import { Transcript } from './Transcript';
@@ -59,7 +59,7 @@ export function ThreadPage({ threadId, closed, ...heading }: Props): ReactElemen
             {items.map(({ id, text, senderId, senderName, at, readAt }) => {
               const isOurSide = (senderId === threadId) === (myId === threadId);
               const footnote = dotted(
-                senderId !== myId && senderName,
+                senderId !== myId && shortName(senderName),
                 formatRecent(at, timezone, now),
                 isOurSide && readAt && 'Read',
               );

@@ -19,13 +19,19 @@ const LABELS: Record<ClockEventType, string> = {
   auto_clock_out: 'Clocked out automatically',
 };
 
-export function TodayCard({
-  shift,
-  punches,
-}: {
+function adviceBeforeWork(shift: Shift | undefined, now: Date, timeZone: string): string {
+  if (!shift || elapsed(shift.end, now) >= 0) return 'You can still clock in, and a manager will review it.';
+  const opensAt = clockInOpensAt(shift);
+  return `You can clock in ${now < opensAt ? `from ${formatTime(opensAt, timeZone)}` : 'now'}.`;
+}
+
+interface Props {
   shift: Shift | undefined;
   punches: (Punch & { id: string })[];
-}): ReactElement {
+  now: Date;
+}
+
+export function TodayCard({ shift, punches, now }: Props): ReactElement {
   const { timezone } = useStore();
   const unsent = useUnsentEvents();
 
@@ -42,9 +48,6 @@ export function TodayCard({
     return [isUnsent ? { ...shown, state: 'waiting', note: 'Not sent yet' } : { ...shown, state: 'done' }];
   });
 
-  const beforeWork = shift
-    ? `You can clock in from ${formatTime(clockInOpensAt(shift), timezone)}.`
-    : 'You can still clock in, and a manager will review it.';
   return (
     <Card label="Today">
       <Row spread wrap>
@@ -57,7 +60,11 @@ export function TodayCard({
           </Text>
         )}
       </Row>
-      {steps.length > 0 ? <Timeline steps={steps} /> : <Caption>{beforeWork}</Caption>}
+      {steps.length > 0 ? (
+        <Timeline steps={steps} />
+      ) : (
+        <Caption>{adviceBeforeWork(shift, now, timezone)}</Caption>
+      )}
     </Card>
   );
 }

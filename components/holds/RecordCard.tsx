@@ -31,7 +31,9 @@ export function RecordCard({ perfume, detail, status, opens, note, children }: P
       </Touchable>
       {note && (
         <Row style={styles.footer}>
-          <Caption grow>{note}</Caption>
+          <Caption grow style={styles.note}>
+            {note}
+          </Caption>
           {children}
         </Row>
       )}
@@ -40,5 +42,6 @@ export function RecordCard({ perfume, detail, status, opens, note, children }: P
 }
 
 const styles = StyleSheet.create({
+  note: { paddingVertical: space.sm },
   footer: { minHeight: 45, marginBottom: -space.md, borderTopWidth: 1, borderColor: colors.hairline },
 });

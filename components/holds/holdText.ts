@@ -1,10 +1,9 @@
 import type { Reservation } from '@heartnote/domain/contracts/reservations';
 import { CANCEL_EXPLANATIONS, type HoldStatus } from '@heartnote/domain/holds';
 import { totalPrice } from '@heartnote/domain/money';
-import { shortened } from '@heartnote/domain/text';
 import { formatDayAndTime } from '@heartnote/domain/timeText';
 import type { Status } from '@/components/ui/Capsule';
-import { dotted, formatPrice, formatQuantity } from '@/utils/format';
+import { dotted, formatPrice, formatQuantity, shortName } from '@/utils/format';
 
 export const HOLD_STATUS: Record<HoldStatus, Status> = {
   pending: { label: 'Pending', tone: 'caution' },
@@ -28,7 +27,7 @@ export function summaryOf(hold: Reservation, currency: string): string {
 }
 
 export function customerOf({ customer }: Reservation): string {
-  return shortened(customer?.name ?? 'Deleted account', 32);
+  return shortName(customer?.name ?? 'Deleted account');
 }
 
 /** "Mon 11 Jan, 14:20", or nothing before it is ready. */

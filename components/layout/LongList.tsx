@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { type Source, useScrolling } from './useScrolling';
@@ -33,7 +33,8 @@ export function LongList<Item>({
       {...rest}
       {...useScrolling(source)}
       ref={list}
-      drawDistance={200}
+      // What is in view is drawn first.
+      drawDistance={useDeferredValue(200, 0)}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={styles.cell}>{render(item, index)}</View>}

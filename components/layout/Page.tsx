@@ -33,7 +33,12 @@ function Heading({ title, subtitle, back, actions }: Omit<Props, 'children'>): R
       {back && <IconButton label="Back" icon="arrow-back" onPress={goBack} />}
       {typeof title === 'string' ? (
         <Column grow>
-          <Text variant={back ? 'heading' : 'title'} role="heading" centered={back} numberOfLines={1}>
+          <Text
+            variant={back ? 'heading' : 'title'}
+            role="heading"
+            centered={back}
+            numberOfLines={back ? 2 : 1}
+          >
             {title}
           </Text>
           {subtitle ? (

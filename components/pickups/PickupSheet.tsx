@@ -18,15 +18,15 @@ import { dial } from '@/utils/links';
 import { toast } from '@/utils/toast';
 import { REASON_NAMES } from './PickupCard';
 
-export type PickupTask = 'choose' | 'handOver' | 'cancel';
+export type PickupTask = 'choose' | 'handOver' | 'handOverFewer' | 'cancel';
 
 interface Props {
   hold: Reservation;
   onClose: () => void;
 }
 
-function HandOver({ hold, onClose }: Props): ReactElement {
-  const [qty, setQty] = useState(hold.qty);
+function HandOver({ hold, firstQty, onClose }: Props & { firstQty: number }): ReactElement {
+  const [qty, setQty] = useState(firstQty);
   const [lost, setLost] = useState(0);
   const writeOff = Math.min(lost, hold.qty - qty);
   const asHanded = { ...hold, collectedQty: qty };
@@ -104,7 +104,8 @@ export function PickupSheet({ firstTask, ...props }: Props & { firstTask: Pickup
   const phone = hold.customer?.phone;
   return (
     <SheetFrame title="Reservation" onClose={onClose}>
-      {task === 'handOver' && <HandOver {...props} />}
+      {task === 'handOver' && <HandOver {...props} firstQty={hold.qty} />}
+      {task === 'handOverFewer' && <HandOver {...props} firstQty={hold.qty - 1} />}
       {task === 'cancel' && <Cancel {...props} />}
       {task === 'choose' && (
         <SheetPanel
@@ -120,7 +121,7 @@ export function PickupSheet({ firstTask, ...props }: Props & { firstTask: Pickup
               <MenuLink
                 lead="bag-remove-outline"
                 label="Hand over fewer"
-                onPress={() => setTask('handOver')}
+                onPress={() => setTask('handOverFewer')}
               />
             )}
             {phone && (

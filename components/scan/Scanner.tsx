@@ -36,7 +36,7 @@ export function Scanner({ field, paused = false, onCode, ...viewfinder }: Props)
   if (!permission) {
     return (
       <Page back title="Scan">
-        <Bones shape="detail" />
+        <Bones shape="record" />
       </Page>
     );
   }

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   },
   square: { width: '64%', aspectRatio: 1 },
   instruction: {
+    marginHorizontal: space.lg,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.small,

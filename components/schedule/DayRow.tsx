@@ -1,49 +1,39 @@
-import type { Shift } from '@heartnote/domain/contracts/shifts';
-import { type Day, dayOf, daysOfWeek } from '@heartnote/domain/storeTime';
-import { formatLongDay, namesOf } from '@heartnote/domain/timeText';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Column, Row } from '@/components/ui/Stack';
+import type { Day } from '@heartnote/domain/storeTime';
+import { namesOf, formatLongDay } from '@heartnote/domain/timeText';
+import type { ReactNode, ReactElement } from 'react';
+import { View, StyleSheet } from 'react-native';
+import { Row, Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { colors, radius } from '@/constants/theme';
-import { useStore } from '@/hooks/useStores';
-import type { Week } from '@/hooks/useWeek';
+import { radius, colors } from '@/constants/theme';
 
 interface Props {
-  week: Week;
-  shifts: Shift[];
-  /** Given the shifts that start on the day. */
-  children: (shifts: Shift[], day: Day) => ReactNode;
+  day: Day;
+  today: Day;
+  /** For a day's second and later rows. */
+  hideDate?: boolean;
+  children: ReactNode;
 }
 
-export function WeekDays({ week, shifts, children }: Props): ReactElement {
-  const { timezone } = useStore();
-  const startDays = shifts.map(({ start }) => dayOf(start, timezone));
+export function DayRow({ day, today, hideDate, children }: Props): ReactElement {
+  const { shortWeekday, date } = namesOf(day);
+  const color = day === today ? 'white' : 'ink';
   return (
-    <Column gap="sm">
-      {daysOfWeek(week.monday).map((day) => {
-        const { shortWeekday, date } = namesOf(day);
-        const isToday = day === week.today;
-        return (
-          <Row key={day} role="group" aria-label={formatLongDay(day)} gap="md" align="flex-start">
-            <View style={[styles.date, isToday && styles.today]}>
-              <Text variant="overline" color={isToday ? 'white' : 'ink'}>
-                {shortWeekday}
-              </Text>
-              <Text variant="heading" weight="bold" color={isToday ? 'white' : 'ink'}>
-                {date}
-              </Text>
-            </View>
-            <Column grow gap="sm" style={styles.content}>
-              {children(
-                shifts.filter((_shift, index) => startDays[index] === day),
-                day,
-              )}
-            </Column>
-          </Row>
-        );
-      })}
-    </Column>
+    <Row role="group" aria-label={formatLongDay(day)} gap="md" align="flex-start">
+      <View
+        aria-hidden={hideDate}
+        style={[styles.date, day === today && styles.today, hideDate && styles.hidden]}
+      >
+        <Text variant="overline" color={color}>
+          {shortWeekday}
+        </Text>
+        <Text variant="heading" weight="bold" color={color}>
+          {date}
+        </Text>
+      </View>
+      <Column grow gap="sm" style={styles.content}>
+        {children}
+      </Column>
+    </Row>
   );
 }
 
@@ -56,5 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   today: { backgroundColor: colors.green },
+  hidden: { opacity: 0 },
   content: { minHeight: 54, justifyContent: 'center' },
 });

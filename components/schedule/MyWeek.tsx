@@ -1,23 +1,27 @@
 import type { Shift } from '@heartnote/domain/contracts/shifts';
 import type { SwapOffer } from '@heartnote/domain/contracts/swaps';
 import { elapsed } from '@heartnote/domain/durations';
+import { type Day, daysOfWeek } from '@heartnote/domain/storeTime';
 import { isLive, stepsOpenTo } from '@heartnote/domain/swaps';
 import { firstName } from '@heartnote/domain/text';
 import { formatDuration, formatTimeRange } from '@heartnote/domain/timeText';
 import { type ReactElement, useState } from 'react';
 import { Capsule } from '@/components/ui/Capsule';
 import { Icon } from '@/components/ui/Icon';
+import { Prompt } from '@/components/ui/Prompt';
+import { Column } from '@/components/ui/Stack';
 import { Caption } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useDevice';
+import type { DatedShift } from '@/hooks/useShifts';
 import { useStore } from '@/hooks/useStores';
 import { useSwaps } from '@/hooks/useSwaps';
 import type { Week } from '@/hooks/useWeek';
 import { useUser } from '@/stores/account';
 import { dotted } from '@/utils/format';
+import { DayRow } from './DayRow';
 import { OfferSwapSheet } from './OfferSwapSheet';
 import { ShiftCard } from './ShiftCard';
 import { SWAP_STATUS, SwapCard } from './SwapCard';
-import { WeekDays } from './WeekDays';
 
 function describe(shift: Shift, all: Shift[]): string {
   const alongside = all.filter(
@@ -30,12 +34,19 @@ function describe(shift: Shift, all: Shift[]): string {
   );
 }
 
-/** `shifts` are the whole team's published ones. */
-export function MyWeek({ week, shifts }: { week: Week; shifts: Shift[] }): ReactElement {
+interface Props {
+  week: Week;
+  /** The whole team's published ones. */
+  shifts: DatedShift[];
+  /** Given to managers. */
+  onPlan?: () => void;
+}
+
+export function MyWeek({ week, shifts, onPlan }: Props): ReactElement {
   const myId = useUser()?.id;
   const { timezone } = useStore();
   const now = useNow();
-  const [offering, setOffering] = useState<Shift>();
+  const [offering, setOffering] = useState<DatedShift>();
   const offers =
     useSwaps().data?.filter(
       (offer) => isLive(offer) && [offer.fromStaffId, offer.toStaffId].includes(myId ?? ''),
@@ -43,7 +54,7 @@ export function MyWeek({ week, shifts }: { week: Week; shifts: Shift[] }): React
   const offerFor = ({ id }: Shift): SwapOffer | undefined =>
     offers.find((offer) => [offer.fromShiftId, offer.toShiftId].includes(id));
 
-  function card(shift: Shift): ReactElement {
+  function card(shift: DatedShift): ReactElement {
     const offer = offerFor(shift);
     const canOffer = !offer && elapsed(now, shift.start) > 0;
     return (
@@ -59,8 +70,18 @@ export function MyWeek({ week, shifts }: { week: Week; shifts: Shift[] }): React
     );
   }
 
+  function row(day: Day): ReactElement {
+    const own = shifts.filter((shift) => shift.day === day && shift.staffId === myId);
+    return (
+      <DayRow key={day} day={day} today={week.today}>
+        {own.length > 0 ? own.map(card) : <Caption>Day off</Caption>}
+      </DayRow>
+    );
+  }
+
   return (
     <>
+      {' '}
       {offers.map((offer) => (
         <SwapCard
           key={offer.id}
@@ -68,9 +89,16 @@ export function MyWeek({ week, shifts }: { week: Week; shifts: Shift[] }): React
           steps={stepsOpenTo(offer.fromStaffId === myId ? 'sender' : 'colleague', offer)}
         />
       ))}
-      <WeekDays week={week} shifts={shifts.filter(({ staffId }) => staffId === myId)}>
-        {(own) => (own.length > 0 ? own.map(card) : <Caption>Day off</Caption>)}
-      </WeekDays>
+      {shifts.length > 0 ? (
+        <Column gap="sm">{daysOfWeek(week.monday).map(row)}</Column>
+      ) : (
+        <Prompt
+          icon="calendar-outline"
+          title="Nothing is published"
+          detail="Shifts appear here once a manager publishes the week."
+          action={onPlan && { label: 'Plan the week', onPress: onPlan }}
+        />
+      )}
       {offering && <OfferSwapSheet shift={offering} onClose={() => setOffering(undefined)} />}
     </>
   );

@@ -1,6 +1,5 @@
-import type { Shift } from '@heartnote/domain/contracts/shifts';
 import { elapsed } from '@heartnote/domain/durations';
-import { addDays, dayOf, mondayOf } from '@heartnote/domain/storeTime';
+import { addDays, mondayOf } from '@heartnote/domain/storeTime';
 import { formatDay, formatDayAndRange, formatTimeRange } from '@heartnote/domain/timeText';
 import { type ReactElement, useState } from 'react';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
@@ -8,18 +7,18 @@ import { Loaded } from '@/components/layout/Loaded';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Caption } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useDevice';
-import { useShifts } from '@/hooks/useShifts';
+import { useShifts, type DatedShift } from '@/hooks/useShifts';
 import { useStore } from '@/hooks/useStores';
 import { useOfferSwap } from '@/hooks/useSwaps';
 import { idOf } from '@/utils/lists';
 
 /** Offers a shift for a colleague's in the same week, or the week before or after. */
-export function OfferSwapSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
+export function OfferSwapSheet({ shift, onClose }: { shift: DatedShift; onClose: () => void }): ReactElement {
   const { timezone } = useStore();
   const now = useNow();
-  const startDay = ({ start }: Shift): string => dayOf(start, timezone);
-  const nearby = useShifts(addDays(mondayOf(startDay(shift)), -7), 21);
-  const [chosenDay, setDay] = useState(startDay(shift));
+
+  const nearby = useShifts(addDays(mondayOf(shift.day), -7), 21);
+  const [chosenDay, setDay] = useState(shift.day);
   const [chosenId, setChosenId] = useState<string>();
   const offer = useOfferSwap(shift.id, { inline: true, onDone: onClose });
 
@@ -27,9 +26,9 @@ export function OfferSwapSheet({ shift, onClose }: { shift: Shift; onClose: () =
     nearby.data?.filter(
       ({ staffId, published, start }) => staffId !== shift.staffId && published && elapsed(now, start) > 0,
     ) ?? [];
-  const days = [...new Set(candidates.map(startDay))];
+  const days = [...new Set(candidates.map((other) => other.day))];
   const day = days.includes(chosenDay) ? chosenDay : days[0];
-  const thatDay = candidates.filter((other) => startDay(other) === day);
+  const thatDay = candidates.filter((other) => other.day === day);
   const labels = new Map(
     thatDay.map((other) => [other.id, `${formatTimeRange(other, timezone)} · ${other.staffName}`]),
   );

@@ -1,10 +1,12 @@
 import { timeOfDay } from '@heartnote/domain/contracts/fields';
 import type { Shift } from '@heartnote/domain/contracts/shifts';
 import { addDays, type Day } from '@heartnote/domain/storeTime';
-import { formatLongDay, formatTime } from '@heartnote/domain/timeText';
+import { firstName } from '@heartnote/domain/text';
+import { formatLongDay, formatTime, formatDayAndRange } from '@heartnote/domain/timeText';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { ChangeSheet } from '@/components/layout/ChangeSheet';
+import { Loaded } from '@/components/layout/Loaded';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
@@ -13,6 +15,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useDeleteShift, useSaveShift } from '@/hooks/useShifts';
 import { useStore } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
+import { idOf } from '@/utils/lists';
 
 const hours = z.object({ start: timeOfDay, end: timeOfDay });
 
@@ -24,7 +27,8 @@ export interface ShiftTarget {
 
 export function ShiftSheet({ day, shift, onClose }: ShiftTarget & { onClose: () => void }): ReactElement {
   const { timezone } = useStore();
-  const names = new Map(useTeam().data?.map(({ id, name }) => [id, name]));
+  const team = useTeam();
+  const [isDeleting, setDeleting] = useState(false);
   const [staffId, setStaffId] = useState(shift?.staffId);
   const save = useSaveShift(shift?.id, { inline: true, onDone: onClose });
   const remove = useDeleteShift({ inline: true, onDone: onClose });
@@ -39,6 +43,18 @@ export function ShiftSheet({ day, shift, onClose }: ShiftTarget & { onClose: () 
     : { start: '10:00', end: '18:00' };
   const { control, submit, generalError } = useCheckedForm(hours, times, { ...save, run });
 
+  if (shift && isDeleting) {
+    return (
+      <ChangeSheet
+        title="Delete this shift?"
+        detail={`${firstName(shift.staffName)} is told that ${formatDayAndRange(shift, timezone)} is off.`}
+        action={{ label: 'Delete', look: 'danger', onPress: () => remove.run(shift.id) }}
+        change={remove}
+        closeLabel="Keep it"
+        onClose={() => setDeleting(false)}
+      />
+    );
+  }
   return (
     <ChangeSheet
       title={shift ? 'Edit shift' : 'New shift'}
@@ -67,20 +83,24 @@ export function ShiftSheet({ day, shift, onClose }: ShiftTarget & { onClose: () 
           hint="May be past midnight"
         />
       </Row>
-      <ChipGroup
-        label="Who"
-        options={[...names.keys()]}
-        labelOf={(id) => names.get(id) ?? ''}
-        chosen={staffId}
-        onChoose={setStaffId}
-      />
+      <Loaded read={team} bones="rows">
+        {(members) => (
+          <ChipGroup
+            label="Who"
+            options={members.map(idOf)}
+            labelOf={(id) => members.find((it) => it.id === id)?.name ?? ''}
+            chosen={staffId}
+            onChoose={setStaffId}
+          />
+        )}
+      </Loaded>
       {shift && (
         <Button
           small
           look="dangerTinted"
           label="Delete shift"
           busy={remove.busy}
-          onPress={() => remove.run(shift.id)}
+          onPress={() => (shift.published ? setDeleting(true) : remove.run(shift.id))}
         />
       )}
     </ChangeSheet>

@@ -37,7 +37,7 @@ function Side({ label, shift }: { label: string; shift: SwapOffer['fromShift'] }
   const { timezone } = useStore();
   return (
     <Column grow style={styles.side}>
-      <Text variant="overline" color="secondary" numberOfLines={1}>
+      <Text variant="overline" color="secondary" numberOfLines={2}>
         {label}
       </Text>
       <Caption color="ink" weight="semibold">

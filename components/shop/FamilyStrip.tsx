@@ -1,5 +1,5 @@
 import type { ShelfFilter } from '@heartnote/domain/catalogue';
-import { type ReactElement, memo } from 'react';
+import { type ReactElement, memo, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { space } from '@/constants/theme';
@@ -19,6 +19,8 @@ export const FamilyStrip = memo(function FamilyStrip({
 }: Props): ReactElement | null {
   const chosen = filter.families;
   const onChoose = (only: string[]): void => onChange({ ...filter, families: only });
+  // The strip keeps its place from the start, and its chips follow the first products.
+  const shown = useDeferredValue(families, []).slice(0, FAMILIES_SHOWN);
   if (families.length === 0) return null;
   return (
     <ScrollView
@@ -29,7 +31,7 @@ export const FamilyStrip = memo(function FamilyStrip({
       contentContainerStyle={styles.chips}
     >
       <Chip role="checkbox" label="All" selected={chosen.length === 0} onPress={() => onChoose([])} />
-      {families.slice(0, FAMILIES_SHOWN).map((family) => {
+      {shown.map((family) => {
         const isChosen = chosen.includes(family);
         return (
           <Chip

@@ -1,7 +1,7 @@
 import type { Product } from '@heartnote/domain/contracts/catalogue';
 import type { Reservation } from '@heartnote/domain/contracts/reservations';
 import { bottlesIn, holdsToGiveUp } from '@heartnote/domain/holds';
-import { bottleCount } from '@heartnote/domain/productFields';
+import { readCount } from '@heartnote/domain/numbers';
 import { type Adjustment, onHandAfter } from '@heartnote/domain/stock';
 import { counted } from '@heartnote/domain/text';
 import { type ReactElement, useState } from 'react';
@@ -54,8 +54,11 @@ export function AdjustSheet({ product: { id, onHand = 0 }, isSale, onClose }: Pr
     },
   });
 
-  const amount = bottleCount.safeParse(qty).data;
-  const result = amount === undefined ? onHand : Math.max(onHandAfter(onHand, reason, amount), 0);
+  const amount = readCount(qty);
+  const result =
+    'value' in amount && Number.isInteger(amount.value)
+      ? Math.max(onHandAfter(onHand, reason, amount.value), 0)
+      : onHand;
   const isQtyWrong = refusalOf(adjust.error)?.field === 'qty';
   const save = (): void => adjust.run({ reason, qty, expectedOnHand, cancelReservationIds: toCancel });
   const cancelling =
@@ -69,7 +72,8 @@ export function AdjustSheet({ product: { id, onHand = 0 }, isSale, onClose }: Pr
       change={isQtyWrong ? { ...adjust, error: null } : adjust}
       onClose={onClose}
     >
-      {!isSale && (
+      {/* The reservations take its place, so that a small phone shows whose would be cancelled. */}
+      {!isSale && holds.length === 0 && (
         <ChipGroup
           label="What happened"
           options={['delivery', 'count', 'damage']}

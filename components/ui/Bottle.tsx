@@ -1,7 +1,8 @@
-import { memo, type ReactElement, useId } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Defs, Ellipse, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { type BottleShape, METALS, type Palette } from '@/constants/bottles';
 import { colors, fonts } from '@/constants/theme';
+import { useSvgId } from './useSvgId';
 
 interface Props {
   shape: BottleShape;
@@ -19,8 +20,7 @@ export const Bottle = memo(function Bottle({
   height,
   depth = 1,
 }: Props): ReactElement {
-  // In a browser, gradient ids are shared by the whole page.
-  const id = useId().replace(/\W/g, '');
+  const id = useSvgId();
   const [light, deep] = palette.liquid;
   const { y, width } = shape.label;
   const metals = [...new Set(['gold', shape.capMetal] as const)];

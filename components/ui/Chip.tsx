@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,7 +16,7 @@ export function Chip({ label, onPress, role = 'button', selected }: Props): Reac
   return (
     <Touchable role={role} aria-checked={selected} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
-        <Text variant="caption" weight="semibold" color={selected ? 'white' : 'ink'} numberOfLines={1}>
+        <Text variant="caption" weight="semibold" color={selected ? 'white' : 'ink'} numberOfLines={2}>
           {label}
         </Text>
       </View>
@@ -66,13 +66,13 @@ export function ChipGroup<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: 280 },
+  target: { maxWidth: 280, paddingVertical: space.xs },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderWidth: 1,
     borderColor: colors.hairline,
-    borderRadius: radius.full,
+    borderRadius: radius.sheet,
     backgroundColor: colors.white,
   },
   selected: { backgroundColor: colors.green, borderColor: colors.green },

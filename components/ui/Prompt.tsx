@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
 import { Button, type ButtonProps } from './Button';
 import { IconDisc, type IconName } from './Icon';
@@ -28,7 +28,11 @@ export function Prompt({ icon, title, detail, tone, action, children }: PromptPr
           {detail}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </Column>
   );
@@ -36,5 +40,6 @@ export function Prompt({ icon, title, detail, tone, action, children }: PromptPr
 
 const styles = StyleSheet.create({
   prompt: { paddingHorizontal: space.lg, paddingTop: space.xxxl, paddingBottom: space.md },
+  action: { minWidth: 180 },
   words: { width: '100%', maxWidth: 340 },
 });

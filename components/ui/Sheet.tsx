@@ -94,7 +94,7 @@ export function SheetPanel({
     <>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Column gap="xs">
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" numberOfLines={3}>
             {title}
           </Text>
           {detail ? <Text color="secondary">{detail}</Text> : null}
@@ -136,6 +136,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.hairline,
   },
-  content: { gap: space.lg, padding: space.lg },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  content: { gap: space.lg, padding: space.lg, paddingBottom: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
 });

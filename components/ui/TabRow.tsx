@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Touchable } from './Touchable';
@@ -23,17 +24,24 @@ export function TabRow<Key extends string>({
   tabStyle,
   children,
 }: Props<Key>): ReactElement {
+  // The tapped tab is marked at once, and what it chooses follows when it is drawn.
+  const [marked, mark] = useOptimistic(chosen);
+  const choose = (key: Key): void =>
+    startTransition(() => {
+      mark(key);
+      onChoose(key);
+    });
   return (
     <View role="tablist" style={style}>
       {(Object.keys(labels) as Key[]).map((key) => (
         <Touchable
           key={key}
           role="tab"
-          aria-selected={key === chosen}
-          onPress={() => onChoose(key)}
-          style={tabStyle(key === chosen)}
+          aria-selected={key === marked}
+          onPress={() => choose(key)}
+          style={tabStyle(key === marked)}
         >
-          {children(key, key === chosen)}
+          {children(key, key === marked)}
         </Touchable>
       ))}
     </View>

@@ -60,7 +60,7 @@ async function serveDecoderLocally(): Promise<void> {
  */
 function keepCoveredScreensLaidOut(): void {
   const textContent =
-    '[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }';
+    '[aria-hidden=true][style*="display: none"] { display: flex !important; content-visibility: hidden; pointer-events: none }';
   document.head.append(Object.assign(document.createElement('style'), { textContent }));
 }
 

@@ -21,5 +21,5 @@ test.each([
 });
 
 test('a number is shown in groups', () => {
-  expect(formatPhone('+447400123456')).toBe('+44 7400 123456');
+  expect(formatPhone('+447400123456')).toBe('+44\u00a07400\u00a0123456');
 });

@@ -76,6 +76,7 @@ export const SCENES = {
   awkward: {
     arrange: awkward,
     withSheets: true,
-    style: '[dir=auto]:not([dir=auto] *, [aria-hidden], [role=tab] *, input, textarea) { zoom: 1.3 }',
+    style: `[dir=auto]:not([dir=auto] *, [style*=ionicons], [role=tab][aria-label] *, input, textarea) { zoom: 1.3 }
+      input, textarea { font-size: 19.5px !important }`,
   },
 };

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { drawBarcode } from '../support/camera';
 import { expect, test } from '../support/journey';
+import { layoutFaults } from './layoutFaults';
 import { SCENES } from './scenes';
 import { TOUR } from './tour';
 
@@ -12,19 +13,6 @@ const runs = isSaving
       ['usual', 390],
       ['awkward', 320],
     ];
-
-/** Text that sticks out of the window, other than in a strip that scrolls sideways. */
-function textOutsideWindow() {
-  const scrollsSideways = (node) =>
-    node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
-    .filter(
-      (node) =>
-        (node.getBoundingClientRect().right > innerWidth || node.getBoundingClientRect().left < 0) &&
-        !scrollsSideways(node),
-    )
-    .map((node) => node.textContent);
-}
 
 async function saveOnceStill(page, path, earlier?) {
   const picture = await page.screenshot({ path });
@@ -74,7 +62,7 @@ for (const [sceneName, width] of runs) {
             name,
           )
           .toEqual([]);
-        expect.soft(await page.evaluate(textOutsideWindow), name).toEqual([]);
+        expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
         await dressing.evaluate((tag) => tag.remove());
       }
     });

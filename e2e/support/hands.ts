@@ -31,7 +31,7 @@ export function handsOn(page, area = page) {
     },
     doesNotSee: (words) => expect(text(words)).toHaveCount(0),
     seesCount: (label) => expect(area.getByRole('group', exactly(label))).toBeVisible(),
-    within: (name) => handsOn(page, area.getByRole('group', { name }).first()),
+    within: (name) => handsOn(page, area.getByRole('group', { name })),
     restart: () => page.reload(),
     setOffline: (isOffline) => page.context().setOffline(isOffline),
 

@@ -57,15 +57,15 @@ export default function Guidelines(): ReactElement {
     [guidelines.data],
   );
   const found = index.search(query);
-  const add = useIsManager() && (
-    <IconButton icon="add" label="Add guideline" onPress={() => router.push('/manage/guideline')} />
-  );
+  const add = useIsManager()
+    ? { label: 'Add guideline', onPress: () => router.push('/manage/guideline') }
+    : undefined;
 
   return (
     <Page
       back
       title="Guidelines"
-      actions={add}
+      actions={add && <IconButton icon="add" {...add} />}
       toolbar={<SearchField placeholder="Search the guidelines" value={query} onChange={setQuery} />}
     >
       <Loaded read={guidelines} bones="rows">
@@ -79,6 +79,7 @@ export default function Guidelines(): ReactElement {
                 icon="book-outline"
                 title="No guidelines yet"
                 detail="Managers can write down here how the store does things."
+                action={add}
               />
             )}
             {all.length > 0 && found.length === 0 && (

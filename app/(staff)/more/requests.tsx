@@ -17,7 +17,7 @@ import { Caption, Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useDevice';
 import { useEndRequest, useRequestQueue } from '@/hooks/useRequests';
 import { useStore } from '@/hooks/useStores';
-import { formatSize } from '@/utils/format';
+import { formatSize, shortName } from '@/utils/format';
 
 type Wanted = [StockRequest, ...StockRequest[]];
 
@@ -36,7 +36,7 @@ function Requester({ request: { id, customer, note, createdAt } }: { request: St
     <Row role="group" aria-label={customer.name}>
       <Column grow>
         <Text variant="small" weight="semibold">
-          {customer.name} <Caption>· {when}</Caption>
+          {shortName(customer.name)} <Caption>· {when}</Caption>
         </Text>
         {note && <Caption>{note}</Caption>}
       </Column>

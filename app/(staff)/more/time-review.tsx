@@ -21,7 +21,7 @@ function FlaggedCard({ entry, onReview }: { entry: TimeEntry; onReview: () => vo
   return (
     <Card label={`${entry.staffName}, ${punch}`}>
       <Row>
-        <Text variant="strong" grow>
+        <Text variant="strong" grow numberOfLines={2}>
           {entry.staffName}
         </Text>
         {entry.counted ? (

@@ -68,7 +68,7 @@ export default function StockItem(): ReactElement {
   );
   return (
     <Page back title="Stock" actions={read.data && edit} offlineNote={useLastUpdated()}>
-      <Loaded read={read} bones="detail">
+      <Loaded read={read} bones="stock">
         {(product) => (
           <Scroll source={read}>
             <PerfumeLine
