@@ -1,6 +1,6 @@
 import { notesOf } from '../catalogue';
 import type { Perfume } from '../contracts/catalogue';
-import { oncePer } from '../memo';
+import { oncePer, oncePerName } from '../memo';
 import { phraseOf, type Term } from './vocabulary';
 import type { Wishes } from './wishes';
 
@@ -27,8 +27,14 @@ const likenessOf = oncePer(({ family, notes }: NonNullable<Term['perfume']>) => 
   notes: notes.map(phraseOf),
 }));
 
-function hasAny(text: string, phrases: string[] = []): boolean {
-  return phrases.some((phrase) => text.includes(` ${phrase} `));
+const spaced = oncePerName((phrase) => ` ${phrase} `);
+
+function has(text: string, phrase: string): boolean {
+  return text.includes(spaced(phrase));
+}
+
+function hasAny(text: string, phrases: string[] | undefined): boolean {
+  return phrases?.some((phrase) => has(text, phrase)) ?? false;
 }
 
 /** Whether a product has this note, belongs to this family or house, or is this perfume. */
@@ -53,7 +59,7 @@ export function isRuledOut(
 
 function hintsOf(perfume: Perfume, { suits, typicalNotes = [] }: Term): number {
   const { family, notes } = profileOf(perfume);
-  return Number(hasAny(family, suits)) + typicalNotes.filter((note) => hasAny(notes, [note])).length;
+  return Number(hasAny(family, suits)) + typicalNotes.filter((note) => has(notes, note)).length;
 }
 
 /** A perfume's earlier notes say more about it than its later ones. */
@@ -61,10 +67,10 @@ function closenessTo(perfume: Perfume, model: NonNullable<Term['perfume']>): num
   const own = profileOf(perfume);
   const { family, notes } = likenessOf(model);
   const shared = notes.reduce(
-    (total, note, index) => total + (hasAny(own.notes, [note]) ? 1 / (1 + index / 4) : 0),
+    (total, note, index) => total + (has(own.notes, note) ? 1 / (1 + index / 4) : 0),
     0,
   );
-  return shared + (hasAny(own.family, [family]) ? 0.5 : 0);
+  return shared + (has(own.family, family) ? 0.5 : 0);
 }
 
 export function relevanceOf(perfume: Perfume, wishes: Wishes): number {

@@ -3,7 +3,8 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { MINUTE } from '@heartnote/domain/durations';
 import { fastify, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { Config } from '../config';
 import { answerError } from './answerError';
 import { loggerOptions } from './logging';
@@ -35,7 +36,12 @@ export async function setUpHttp(config: Config): Promise<FastifyInstance> {
   });
   app.decorateRequest('caller', null);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's own serializer encodes, which goes through each answer twice.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound('address');

@@ -194,3 +194,13 @@ test('two imports of one file at once create each product once', async () => {
   const reports = await Promise.all([upload(CLEAN), upload(CLEAN)]);
   expect(reports.map(({ created }) => created).sort()).toEqual([0, 3]);
 });
+
+test('a count of some products does not wait for the others', async () => {
+  await upload(CLEAN);
+  await shop.db.transaction().execute(async (busy) => {
+    await busy.selectFrom('products').select('id').where('name', '=', 'Night Ferry').forUpdate().execute();
+    expect(await upload('name,house,qty\nLime Hour,Casa Verde,9', 'count=true')).toMatchObject({
+      updated: 1,
+    });
+  });
+});

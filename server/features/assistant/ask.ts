@@ -8,6 +8,7 @@ import { withinTime } from '@heartnote/domain/withinTime';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { type Allowance, refund, spend } from '../../db/allowances';
+import { anyOf } from '../../db/anyOf';
 import type { Db } from '../../db/connect';
 import { transact, type Tx } from '../../db/transact';
 import { Refusal } from '../../http/refusal';
@@ -75,7 +76,7 @@ async function availableIdsIn(db: Db, storeId: string, among?: string[]): Promis
     .select(sql<string[] | null>`json_agg(id)`.as('ids'))
     .where((where) => where.and({ storeId, archived: false }))
     .where(available, '>', 0)
-    .$if(among !== undefined, (all) => all.where('id', '=', sql<string>`any(${among})`))
+    .$if(among !== undefined, (all) => all.where('id', '=', anyOf(among ?? [])))
     .executeTakeFirstOrThrow();
   return new Set(ids);
 }

@@ -3,12 +3,14 @@ import type { ImportReport } from '@heartnote/domain/contracts/catalogueFiles';
 import { productDetails, type ProductField } from '@heartnote/domain/productFields';
 import { sql } from 'kysely';
 import type { Workplace } from '../../context';
+import { anyOf } from '../../db/anyOf';
 import { takeTurn, transact, type Tx } from '../../db/transact';
 import { lockProducts } from '../catalogue/products';
 import { markCatalogueChanged } from '../catalogue/snapshot';
 import { expireOverdueHolds } from '../reservations/deadlines';
 import { moveStock } from '../stock/moveStock';
 import { fieldsOf } from './headers';
+import { idsNamedIn } from './matching';
 import { planImport, type Write } from './plan';
 import { recallPreview, rememberPreview } from './previews';
 import { readEntries } from './readEntries';
@@ -77,10 +79,11 @@ export async function importFile(
 
   const outcomes = await transact(workplace, async (tx) => {
     if (!dryRun) await takeTurn(tx, 'catalogue', storeId);
+    const ids = await idsNamedIn(tx.db, storeId, entries);
     const products = await tx.db
       .selectFrom('products')
       .selectAll()
-      .where('storeId', '=', storeId)
+      .where('id', '=', anyOf(ids))
       .$if(count && !dryRun, (all) => all.orderBy('id').forNoKeyUpdate())
       .execute();
     const counting = count

@@ -1,7 +1,21 @@
+import type { Db } from '../../db/connect';
 import type { ProductRow } from '../catalogue/products';
 import { type Entry, nameKeyOf } from './readEntries';
 
 export type Listed = Omit<ProductRow, 'storeId' | 'version' | 'updatedAt'>;
+
+/** The products that a row could match, so that a short file neither reads nor locks the whole catalogue. */
+export async function idsNamedIn(db: Db, storeId: string, entries: Entry[]): Promise<string[]> {
+  const named = new Set(entries.flatMap(({ values }) => [nameKeyOf(values), values.barcode]));
+  const products = await db
+    .selectFrom('products')
+    .select(['id', 'barcode', 'house', 'name'])
+    .where('storeId', '=', storeId)
+    .execute();
+  return products
+    .filter((it) => (it.barcode && named.has(it.barcode)) || named.has(nameKeyOf(it)))
+    .map(({ id }) => id);
+}
 
 /** The store's products, and those that earlier rows will create, ready to be matched with rows. */
 export class ProductIndex {

@@ -5,6 +5,7 @@ import { type Day, dayOf, daysOfWeek, mondayOf } from '@heartnote/domain/storeTi
 import { awaitsReview } from '@heartnote/domain/timeReview';
 import { sql } from 'kysely';
 import type { Workplace } from '../../context';
+import { anyOf } from '../../db/anyOf';
 import type { Db } from '../../db/connect';
 import { toCsv } from '../../http/csv';
 import { spanOfDays, type Span } from '../stores/calendar';
@@ -74,7 +75,7 @@ export async function timesheetsOf(
   const entriesBy = new Map<string, TimeEntry[]>(people.map(({ staffId }) => [staffId, []]));
   const entries = await inOrderFrom(entriesOf(db, { storeId }), start)
     .where('at', '<', after(end, STRETCH_REACH).toISOString())
-    .where('staffId', '=', sql<string>`any(${[...entriesBy.keys()]})`)
+    .where('staffId', '=', anyOf([...entriesBy.keys()]))
     .execute();
   for (const entry of entries) entriesBy.get(entry.staffId)?.push(entry);
   return people.map((person) => ({

@@ -1,5 +1,6 @@
 import { after, DAY } from '@heartnote/domain/durations';
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { anyOf } from '../../db/anyOf';
 import type { Tx } from '../../db/transact';
 import { room } from '../../live/rooms';
 import { notify } from '../notices/notify';
@@ -24,7 +25,7 @@ async function tell(tx: Tx, { productIds, only = sql`true`, status, news }: Tell
     .innerJoin('stores', 'stores.id', 'products.storeId')
     .set({ status, toldAt: tx.now })
     .whereRef('products.id', '=', 'r.productId')
-    .where('r.productId', '=', sql<string>`any(${productIds})`)
+    .where('r.productId', '=', anyOf(productIds))
     .where('r.status', '=', 'open')
     .where(only)
     .returning(['r.id', 'r.userId', 'r.storeId', 'r.productId', 'products.name', 'stores.name as storeName'])
