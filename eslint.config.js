@@ -71,6 +71,24 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{api,hooks,services,stores,utils}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^zod$|/contracts/(?!endpoint$)',
+              allowTypeImports: true,
+              message: 'Import only its types: loading the schemas here would delay the first screen.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: TESTS,
     rules: { 'import/no-restricted-paths': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },
