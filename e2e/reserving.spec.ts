@@ -236,6 +236,9 @@ test('a long shelf draws only what is in view, keeps its place under a product, 
 
   await phone.page.mouse.click(100, 400);
   await phone.sees('Similar, in stock');
+  await expect
+    .poll(() => phone.page.evaluate(() => document.elementFromPoint(195, 150).closest('svg')?.textContent))
+    .toMatch(/^[A-Z]{2}$/);
   await phone.tap('Back');
   await expect.poll(() => tileAt(400)).toBe(opened);
   expect(await phone.page.locator('svg').count()).toBeLessThan(60);

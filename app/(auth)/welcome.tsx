@@ -14,6 +14,8 @@ import { colors, space, welcomeGradient } from '@/constants/theme';
 import { useAccount } from '@/stores/account';
 import { useVisit } from '@/stores/visit';
 
+const SHORT_PHONE = 720;
+
 function shopAsGuest(): void {
   useAccount.setState({ lastChange: null });
   useVisit.setState({ pastWelcome: true });
@@ -22,7 +24,8 @@ function shopAsGuest(): void {
 
 export default function Welcome(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const scale = Math.min(useWindowDimensions().width, 480) / 390;
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(width, 480) / 390;
   useEffect(() => {
     if (useAccount.getState().lastChange === 'expired') router.push('/sign-in');
   }, []);
@@ -31,7 +34,13 @@ export default function Welcome(): ReactElement {
       style={styles.page}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xxl }]}
     >
-      <LinearGradient colors={welcomeGradient} style={[styles.window, { paddingTop: top + space.lg }]}>
+      <LinearGradient
+        colors={welcomeGradient}
+        style={[
+          styles.window,
+          { paddingTop: top + space.lg, paddingBottom: height < SHORT_PHONE ? space.xl : space.huge },
+        ]}
+      >
         <Glow />
         <Bottle shape={SHAPES.round} palette={PALETTES.floral} initials="AR" height={170 * scale} />
         <View style={{ marginHorizontal: -56 * scale }}>
@@ -66,7 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingBottom: space.huge,
+
     borderBottomLeftRadius: 40,
     borderBottomRightRadius: 40,
     overflow: 'hidden',

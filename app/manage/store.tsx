@@ -48,17 +48,14 @@ export default function StoreSettings(): ReactElement {
       <FormField control={control} name="address" label="Address" />
       <FormField control={control} name="phone" label="Phone" inputMode="tel" />
       <FormField control={control} name="hours" label="Opening hours" placeholder="Mon–Sat 10:00–19:00" />
-      <Row gap="md" align="flex-start">
-        <FormField
-          control={control}
-          name="timezone"
-          label="Time zone"
-          grow
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <FormField control={control} name="currency" label="Currency" grow autoCapitalize="characters" />
-      </Row>
+      <FormField
+        control={control}
+        name="timezone"
+        label="Time zone"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormField control={control} name="currency" label="Currency" autoCapitalize="characters" />
       <MenuGroup>
         <Controller
           control={control}

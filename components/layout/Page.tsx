@@ -50,7 +50,7 @@ function Heading({ title, subtitle, back, actions }: Omit<Props, 'children'>): R
       ) : (
         title
       )}
-      <Row style={styles.actions}>{actions}</Row>
+      <Row style={[styles.actions, back && styles.balancing]}>{actions}</Row>
     </Row>
   );
 }
@@ -83,7 +83,8 @@ export function Page({ toolbar, footer, offlineNote, children, ...heading }: Pro
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.white },
   heading: { minHeight: 66, paddingHorizontal: space.lg, paddingVertical: 10 },
-  actions: { flexShrink: 1, minWidth: size.touch, justifyContent: 'flex-end' },
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
+  balancing: { minWidth: size.touch },
   toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: {
     paddingHorizontal: space.lg,

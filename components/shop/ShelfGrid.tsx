@@ -13,6 +13,7 @@ import { size } from '@/constants/theme';
 import { useMyReservations } from '@/hooks/useReservations';
 import { availableOf, useShelf } from '@/hooks/useShelf';
 import { useStore } from '@/hooks/useStores';
+import { shortName } from '@/utils/format';
 import { idOf } from '@/utils/lists';
 
 function ReadyBanner({ hold }: { hold: Reservation }): ReactElement {
@@ -21,7 +22,7 @@ function ReadyBanner({ hold }: { hold: Reservation }): ReactElement {
   return (
     <Banner
       icon="bag-check-outline"
-      title={`${product.name} is ready`}
+      title={`${shortName(product.name)} is ready`}
       detail={`Pick up by ${deadline}`}
       onPress={() => router.push(`/reservation/${id}`)}
     />

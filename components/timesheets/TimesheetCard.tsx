@@ -72,7 +72,7 @@ export function TimesheetCard({
     <>
       <Initials name={staffName} />
       <WithAside
-        least={90}
+        least={76}
         aside={
           <Text variant="strong" weight="bold" color="green">
             {formatDuration(workedMs)}

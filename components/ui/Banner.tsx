@@ -37,7 +37,7 @@ export function Banner({
       <GreenBand style={styles.banner}>
         <Icon name={icon} size={26} color="white" />
         <Column grow>
-          <Text variant="strong" color="white" numberOfLines={2}>
+          <Text variant="strong" color="white">
             {title}
           </Text>
           <Caption color="white">{detail}</Caption>

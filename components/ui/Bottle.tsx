@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Defs, Ellipse, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { type BottleShape, METALS, type Palette } from '@/constants/bottles';
 import { colors, fonts } from '@/constants/theme';
@@ -26,7 +27,7 @@ export const Bottle = memo(function Bottle({
   const metals = [...new Set(['gold', shape.capMetal] as const)];
 
   return (
-    <Svg viewBox="0 0 100 120" height={height} width={(height * 100) / 120} aria-hidden>
+    <Svg viewBox="0 0 100 120" height={height} width={(height * 100) / 120} style={styles.bottle} aria-hidden>
       <Defs>
         <LinearGradient id={`${id}liquid`} x1="0" y1="0" x2="0.7" y2="1">
           <Stop offset="0" stopColor={light} />
@@ -74,4 +75,9 @@ export const Bottle = memo(function Bottle({
       <Rect x={44.5} y={y + 14.8} width={11} height={0.8} fill={deep} />
     </Svg>
   );
+});
+
+const styles = StyleSheet.create({
+  // Unlike a view, a browser's SVG would otherwise be painted under a backdrop that comes before it.
+  bottle: { position: 'relative' },
 });

@@ -6,6 +6,8 @@ const LONG_NAME =
   'Extrait de Parfum Absolu de la Nuit Éternelle sur les Jardins Suspendus, Édition Limitée Numérotée 9';
 
 async function demo(shop) {
+  // The demo's shifts follow the day of the week, and the tour relies on them.
+  shop.clock.set('2027-01-08T15:20:00Z');
   await seedIfEmpty(shop.context);
   const people = {};
   for (const role of ['shopper', 'staff', 'manager'])
