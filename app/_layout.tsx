@@ -29,7 +29,7 @@ export default function AppFrame(): ReactElement | null {
   });
   const phase = useAccount((account) => account.phase);
   const isReady = phase !== 'starting' && (hasFonts || fontError !== null);
-
+  // Nothing can raise a toast before the first screen, so that screen does not wait for them.
   const isShown = useDeferredValue(isReady);
 
   useEffect(() => inBackground(openApp()), []);
