@@ -221,3 +221,26 @@ test('from an empty database to a collected reservation', async ({ shop, phoneOf
   await owner.tab('Stock');
   await owner.sees('3 on hand');
 });
+
+test('a list that shrinks before its rows have reported their size does not crash', async ({
+  store,
+  sam,
+  phoneOf,
+}) => {
+  for (const name of ['Amber Court', 'Birch Smoke', 'Vetiver Row']) await store.addProduct({ name });
+  // The browser reports a size on a zero timer, so those are held back until the list has shrunk.
+  const holdBackReports = () => {
+    const { setTimeout } = window;
+    window.heldBack = [];
+    window.setTimeout = (task, ms) =>
+      ms === 0 && String(task).includes('isConnected') ? window.heldBack.push(task) : setTimeout(task, ms);
+  };
+  const phone = await phoneOf(sam, '/stock', { prepare: (page) => page.addInitScript(holdBackReports) });
+  await phone.sees('Vetiver Row');
+  await phone.type({ 'Name or barcode': 'vetiver' });
+  await phone.seesCount('All: 1');
+  expect(await phone.page.evaluate(() => window.heldBack.map((report) => report()).length)).toBeGreaterThan(
+    3,
+  );
+  await phone.sees('Vetiver Row');
+});
