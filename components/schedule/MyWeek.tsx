@@ -81,7 +81,6 @@ export function MyWeek({ week, shifts, onPlan }: Props): ReactElement {
 
   return (
     <>
-      {' '}
       {offers.map((offer) => (
         <SwapCard
           key={offer.id}
